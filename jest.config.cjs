@@ -1,0 +1,24 @@
+const { haste, ...preset } = require('@react-native/jest-preset/jest-preset');
+
+const asPlatform = (platform, testMatch) => ({
+  ...preset,
+  displayName: platform,
+  haste: { ...haste, defaultPlatform: platform },
+  testMatch,
+  setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup', './tests/support/nativeLibraries.js'],
+  // These packages ship ES modules or JSX.
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect))',
+  ],
+});
+
+const onBothPlatforms = ['<rootDir>/tests/app/*.test.js'];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    { displayName: 'hydraulics', testMatch: ['<rootDir>/tests/hydraulics/*.test.js'] },
+    asPlatform('ios', [...onBothPlatforms, '<rootDir>/tests/{store,services}/*.test.js']),
+    asPlatform('android', onBothPlatforms),
+  ],
+};

@@ -1,0 +1,73 @@
+import { CANVAS, pathThrough } from './canvas.js';
+
+const GAP = 8;
+const TICK = 3;
+const LINE_HEIGHT = 14;
+const INSET = 6;
+
+const oneLine = ({ title, value }) => (value ? `${title} = ${value}` : title);
+
+const slash = ([x, y]) => [
+  [x - TICK, y + TICK],
+  [x + TICK, y - TICK],
+];
+
+function upright(side, [from, to], place, surround, { title, value }) {
+  const outward = side === 'left' ? -1 : 1;
+  const x = surround[side] + outward * GAP;
+  const ends = [from, to].map((height) => [x, place([0, height])[1]]);
+  const middle = (ends[0][1] + ends[1][1]) / 2;
+  const texts = value ? [title, value] : [title];
+  return {
+    ends,
+    guides: ends.map((end) => [end, [(surround.left + surround.right) / 2, end[1]]]),
+    labels: texts.map((text, line) => ({
+      text,
+      x: x + outward * (TICK + 2),
+      y: middle + 4 + (line - (texts.length - 1) / 2) * LINE_HEIGHT,
+      anchor: side === 'left' ? 'end' : 'start',
+    })),
+  };
+}
+
+function level(side, [from, to], place, surround, name) {
+  const y = surround[side] + (side === 'top' ? -GAP : GAP);
+  const ends = [from, to].map((distance) => [place([distance, 0])[0], y]);
+  const reach = side === 'top' ? place([0, 0])[1] : (surround.top + surround.bottom) / 2;
+  return {
+    ends,
+    guides: ends.map((end) => [end, [end[0], reach]]),
+    labels: [
+      { text: oneLine(name), x: (ends[0][0] + ends[1][0]) / 2, y: y + (side === 'top' ? -6 : 15), anchor: 'middle' },
+    ],
+  };
+}
+
+const MARK_FOR = { left: upright, right: upright, top: level, bottom: level };
+
+const asOnePath = (segments) => segments.map((segment) => pathThrough(segment)).join('');
+
+/** Dimension lines with a draughtsman's slashes, the guides that tie them to the section, and their labels. */
+export function dimensionMarks(dimensions, place, surround, name) {
+  const marks = Object.entries(dimensions)
+    .filter(([, dimension]) => dimension)
+    .map(([side, [key, ...extent]]) => MARK_FOR[side](side, extent, place, surround, name(key)));
+  return {
+    lines: asOnePath(marks.flatMap(({ ends }) => [ends, ...ends.map(slash)])),
+    guides: asOnePath(marks.flatMap(({ guides }) => guides)),
+    labels: marks.flatMap(({ labels }) => labels),
+  };
+}
+
+const CORNERS = {
+  topLeft: { x: INSET, anchor: 'start', y: 16, step: LINE_HEIGHT },
+  topRight: { x: CANVAS.width - INSET, anchor: 'end', y: 16, step: LINE_HEIGHT },
+  bottomRight: { x: CANVAS.width - INSET, anchor: 'end', y: CANVAS.height - INSET, step: -LINE_HEIGHT },
+};
+
+/** Slopes, angles and areas have no line to measure, so they are named in the corners. */
+export const layOutCallouts = (callouts, name) =>
+  Object.entries(callouts).flatMap(([corner, keys]) => {
+    const { x, y, anchor, step } = CORNERS[corner];
+    return keys.map((key, line) => ({ text: oneLine(name(key)), x, y: y + line * step, anchor }));
+  });

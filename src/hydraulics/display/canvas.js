@@ -1,0 +1,43 @@
+export const CANVAS = { width: 340, height: 176 };
+
+// Room is left around the section for its dimensions and their labels.
+const MARGIN = { side: 88, bare: 20, top: 32, bottom: 40 };
+const LEAST_HEIGHT = 36;
+const EXAGGERATED_HEIGHT = 84;
+
+/** The largest of 1, 2, 5, 10, 20 … that is at most `limit`. */
+function roundFactor(limit) {
+  const decade = 10 ** Math.floor(Math.log10(limit));
+  return decade * ([5, 2].find((step) => step * decade <= limit) ?? 1);
+}
+
+/** Scales an outline into the canvas. An open section too flat to read is stretched upward by a round factor. */
+export function fitToCanvas({ bed, height, poolLevel = 0, isClosed, dimensions }) {
+  const xs = bed(height).map(([x]) => x);
+  const least = Math.min(...xs);
+  const width = Math.max(...xs) - least;
+  const tall = Math.max(height, poolLevel);
+
+  const roomAcross = CANVAS.width - MARGIN.side - (dimensions.right || isClosed ? MARGIN.side : MARGIN.bare);
+  const roomUp = CANVAS.height - MARGIN.top - MARGIN.bottom;
+  const scale = Math.min(roomAcross / width, roomUp / tall);
+  const isFlat = !isClosed && tall * scale < LEAST_HEIGHT;
+  const exaggeration = isFlat ? roundFactor(EXAGGERATED_HEIGHT / (tall * scale)) : 1;
+
+  const drawnWidth = width * scale;
+  const drawnHeight = tall * scale * exaggeration;
+  const centred = (CANVAS.width - drawnWidth) / 2;
+  const left = Math.max(centred, MARGIN.side);
+  const top = MARGIN.top + (roomUp - drawnHeight) / 2;
+  const bottom = top + drawnHeight;
+  return {
+    exaggeration,
+    box: { left, right: left + drawnWidth, top, bottom },
+    place: ([x, y]) => [left + (x - least) * scale, bottom - y * scale * exaggeration],
+  };
+}
+
+const round = (coordinate) => Math.round(coordinate * 100) / 100;
+
+export const pathThrough = (points, isClosed) =>
+  `M${points.map(([x, y]) => `${round(x)} ${round(y)}`).join('L')}${isClosed ? 'Z' : ''}`;

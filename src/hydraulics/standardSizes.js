@@ -1,0 +1,13 @@
+import { exceeds } from './bisection.js';
+import { INCH, toSI } from './units.js';
+
+const series = (from, to, step) => Array.from({ length: (to - from) / step + 1 }, (_, i) => from + i * step);
+const inMetres = (sizes, size) => sizes.map((nominal) => toSI(nominal, { size }));
+
+const SIZES = {
+  US: inMetres([...series(4, 12, 2), ...series(15, 36, 3), ...series(42, 144, 6)], INCH),
+  SI: inMetres([...series(100, 300, 50), ...series(375, 900, 75), ...series(1050, 3600, 150)], 1e-3),
+};
+
+export const nextStandardDiameter = (diameter, unitSystem) =>
+  SIZES[unitSystem].find((size) => !exceeds(diameter, size));

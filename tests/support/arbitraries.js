@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+
+export const SEEDED = { seed: 20270106, numRuns: 150 };
+
+/** Spread evenly over the orders of magnitude from `low` to `high`. */
+export const between = (low, high) =>
+  fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => low * (high / low) ** (step / 1e6));
+
+const size = between(0.05, 30);
+const bed = { slope: between(1e-5, 0.5), n: between(0.009, 0.19) };
+const banks = { leftSlope: between(0.1, 20), rightSlope: fc.oneof(fc.constant(0), between(0.1, 20)) };
+const road = { crossSlope: between(0.005, 0.1), roadSlope: bed.slope, n: bed.n };
+const head = between(0.005, 10);
+const coefficient = between(0.3, 0.99);
+// Below the peak of any of these pipes, where the depth is the one that the solver returns.
+const fill = between(0.001, 0.88);
+
+const derived = (shape, derive) => fc.record(shape).map(derive);
+
+/** Everything but the flow, from a 50 mm pipe a thousandth full to a river. */
+export const KNOWN = {
+  circularPipe: derived({ diameter: size, fill, ...bed }, ({ fill: ratio, ...rest }) => ({
+    ...rest,
+    depth: ratio * rest.diameter,
+  })),
+  ellipticalPipe: derived({ rise: size, shape: between(0.3, 4), fill, ...bed }, ({ fill: ratio, shape, ...rest }) => ({
+    ...rest,
+    span: shape * rest.rise,
+    depth: ratio * rest.rise,
+  })),
+  rectChannel: fc.record({ width: between(0.05, 500), depth: between(0.001, 8), ...bed }),
+  trapChannel: fc.record({ width: between(0.05, 500), depth: between(0.001, 8), ...banks, ...bed }),
+  vChannel: fc.record({ depth: between(0.001, 8), ...banks, ...bed }),
+  gutterUniform: fc.record({ spread: size, ...road }),
+  gutterComposite: derived(
+    { gutterWidth: between(0.2, 2), reach: between(1.05, 20), gutterSlope: between(0.01, 0.3), ...road },
+    ({ reach, ...rest }) => ({ ...rest, spread: reach * rest.gutterWidth }),
+  ),
+  weirRect: fc.record({ length: size, head, coefficient: between(1, 4) }),
+  weirVNotch: fc.record({ angle: between(20, 119.99), head, coefficient }),
+  weirCipolletti: fc.record({ length: size, head }),
+  weirGeneric: fc.record({ length: size, head, coefficient: between(1, 4), exponent: between(0.5, 3) }),
+  orificeRect: fc.record({ width: size, height: size, head, coefficient }),
+  orificeCircular: fc.record({ diameter: size, head, coefficient }),
+  orificeGeneric: fc.record({ area: size, head, coefficient }),
+};
