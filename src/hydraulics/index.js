@@ -2,6 +2,7 @@
 export { solve } from './solve.js';
 export { FAMILIES, STRUCTURES, structureOf } from './structures/index.js';
 export { fromSI, toSI, UNIT_SYSTEMS, unitsOf } from './units.js';
+export { isNote } from './notes.js';
 export { findProblems } from './validation.js';
 export { inputsOf, roleOf, usedValues, variableOf } from './variables.js';
 
@@ -14,6 +15,7 @@ export {
   describeFailure,
   describeResult,
   fullNameOf,
+  outcomeLine,
   resultReader,
   solvedValues,
   UNIT_SYSTEM_NAMES,

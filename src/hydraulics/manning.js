@@ -19,7 +19,12 @@ export function measureChannel(section, depth, { flow }, constants) {
   const criticalFlowAt = (trial) => criticalFlow(section.at(trial), constants);
   if (measured.topWidth > 0) measured.froude = flow / criticalFlow(measured, constants);
   if (flow > criticalFlowAt(DEPTH_SEARCH.low)) {
-    measured.criticalDepth = bisect(criticalFlowAt, flow, DEPTH_SEARCH.low, section.crown ?? DEPTH_SEARCH.high);
+    measured.criticalDepth = bisect(
+      criticalFlowAt,
+      flow,
+      DEPTH_SEARCH.low,
+      section.crown ?? DEPTH_SEARCH.high,
+    );
   }
   return measured;
 }

@@ -18,7 +18,8 @@ export const lowOrificeHead = (heightKey) => (values) =>
 const PASSES_WEIR_LIMIT = {
   'low-head': ({ head }) => exceeds(WEIR_LIMITS.leastHead, head),
   'short-crest': ({ head, length }) => exceeds(head, length / 3),
-  'notch-angle': ({ angle }) => exceeds(WEIR_LIMITS.leastAngle, angle) || exceeds(angle, WEIR_LIMITS.mostAngle),
+  'notch-angle': ({ angle }) =>
+    exceeds(WEIR_LIMITS.leastAngle, angle) || exceeds(angle, WEIR_LIMITS.mostAngle),
 };
 
 export const weirRange =
@@ -27,3 +28,17 @@ export const weirRange =
     const passed = limits.filter((limit) => PASSES_WEIR_LIMIT[limit](values));
     return passed.length > 0 && { code: 'weir-range', passed };
   };
+
+const NOTE_FACTS = new Map([
+  ['two-depths', ({ flowRatio, otherDepth }) => [flowRatio, otherDepth].every(Number.isFinite)],
+  ['within-gutter', ({ gutterWidth }) => Number.isFinite(gutterWidth)],
+  ['steep-slope', ({ slope }) => Number.isFinite(slope)],
+  [
+    'weir-range',
+    ({ passed }) => Array.isArray(passed) && passed.every((limit) => limit in PASSES_WEIR_LIMIT),
+  ],
+  ['low-orifice-head', () => true],
+]);
+
+/** Whether a stored value is a note with all the facts that its sentence needs. */
+export const isNote = (note) => Boolean(NOTE_FACTS.get(note?.code)?.(note));

@@ -21,11 +21,24 @@ const OUTPUTS = [
     highlight,
   ),
   output('depthRatio', 'Percent full', '', 'percent', 'Depth as a share of the pipe’s height.', highlight),
-  output('fullFlow', 'Full-flow capacity', 'Qf', 'flow', 'What the pipe carries flowing just full.', highlight),
+  output(
+    'fullFlow',
+    'Full-flow capacity',
+    'Qf',
+    'flow',
+    'What the pipe carries flowing just full.',
+    highlight,
+  ),
   output('depth', 'Depth', 'y', 'length', 'The depth of water at its deepest point.'),
   output('velocity', 'Velocity', 'V', 'velocity', 'The mean velocity, Q/A.'),
   output('area', 'Flow area', 'A', 'area', 'The area of the water’s cross-section.'),
-  output('wettedPerimeter', 'Wetted perimeter', 'P', 'length', 'The length of boundary that the water touches.'),
+  output(
+    'wettedPerimeter',
+    'Wetted perimeter',
+    'P',
+    'length',
+    'The length of boundary that the water touches.',
+  ),
   output('hydraulicRadius', 'Hydraulic radius', 'R', 'length', 'Flow area over wetted perimeter, A/P.'),
   output('topWidth', 'Top width', 'T', 'length', 'The width across the top of the water.'),
   output(
@@ -35,8 +48,20 @@ const OUTPUTS = [
     'dimensionless',
     'Below 1 the flow is subcritical, and above 1 supercritical. A full pipe has none.',
   ),
-  output('criticalDepth', 'Critical depth', 'yc', 'length', 'The depth at which this flow has a Froude number of 1.'),
-  output('frontalRatio', 'Share in the gutter', 'Eo', 'dimensionless', 'The part of the flow that runs over the pan.'),
+  output(
+    'criticalDepth',
+    'Critical depth',
+    'yc',
+    'length',
+    'The depth at which this flow has a Froude number of 1.',
+  ),
+  output(
+    'frontalRatio',
+    'Share in the gutter',
+    'Eo',
+    'dimensionless',
+    'The part of the flow that runs over the pan.',
+  ),
 ];
 
 /** The outputs with these keys, in the order shown. `changes` rewords some for one structure. */

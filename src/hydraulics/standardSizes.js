@@ -11,3 +11,9 @@ const SIZES = {
 
 export const nextStandardDiameter = (diameter, unitSystem) =>
   SIZES[unitSystem].find((size) => !exceeds(diameter, size));
+
+const NEAR_MISS = 0.005;
+
+/** A size so little under the diameter that the two read alike, which would make the next size look wrong. */
+export const sizeJustMissed = (diameter, unitSystem) =>
+  SIZES[unitSystem].find((size) => exceeds(diameter, size) && diameter < size * (1 + NEAR_MISS));

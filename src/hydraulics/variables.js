@@ -5,7 +5,7 @@
 //   onlyFor      the one unknown for which it is asked
 //   notFor       the one unknown for which it is not asked
 //   replaces     its alternative: entering one clears the other, and given both, the earlier one is used
-// `shortLabel` names it in the selector and the drawing.
+// `shortLabel` names it in the selector and the drawing. `restatedAs` and `alias` add to its second reading.
 
 export const MAX_LENGTH = 1e4;
 
@@ -60,7 +60,7 @@ const sideSlope = (key, side, symbol) =>
     `${side} side slope`,
     symbol,
     `The ${side.toLowerCase()} bank’s horizontal run for each 1 of rise. 4 is a gentle bank and 0 a vertical wall.`,
-    { shortLabel: `${side} side`, includesMin: true },
+    { shortLabel: `${side} side`, includesMin: true, restatedAs: 'bankAngle' },
   );
 
 export const sideSlopes = [sideSlope('leftSlope', 'Left', 'zL'), sideSlope('rightSlope', 'Right', 'zR')];

@@ -33,12 +33,17 @@ describe('a pipe near full', () => {
     const { message, limit } = solveUS('circularPipe', 'depth', { ...pipe, flow: 25 });
     expect(message).toBe(TOO_MUCH);
     expect(limit / fullFlow).toBeCloseTo(1.0757, 4);
-    expect(solveUS('circularPipe', 'depth', { ...pipe, flow: limit }).outputs.depthRatio).toBeCloseTo(0.938, 3);
+    expect(solveUS('circularPipe', 'depth', { ...pipe, flow: limit }).outputs.depthRatio).toBeCloseTo(
+      0.938,
+      3,
+    );
   });
 
   test.each([0.4, 1.6, 4])('an ellipse %s times as wide as high has its own peak', (shape) => {
     const oval = { span: 2 * shape, rise: 2, slope: 0.01, n: 0.013 };
-    const scanned = Array.from({ length: 2000 }, (_, i) => flowOf('ellipticalPipe', { ...oval, depth: 1.7 + i * 1.5e-4 }));
+    const scanned = Array.from({ length: 2000 }, (_, i) =>
+      flowOf('ellipticalPipe', { ...oval, depth: 1.7 + i * 1.5e-4 }),
+    );
     const { limit } = solveUS('ellipticalPipe', 'depth', { ...oval, flow: 1e4 });
     expect(relativeError(limit, Math.max(...scanned))).toBeLessThan(1e-7);
   });
@@ -64,7 +69,9 @@ describe('sizing a pipe', () => {
 
   test('honours percent full', () => {
     const { outputs } = solveUS('circularPipe', 'diameter', { ...storm, depthRatio: 0.5 });
-    expect(flowOf('circularPipe', { ...storm, diameter: outputs.diameter, depth: outputs.diameter / 2 })).toBeCloseTo(12, 9);
+    expect(
+      flowOf('circularPipe', { ...storm, diameter: outputs.diameter, depth: outputs.diameter / 2 }),
+    ).toBeCloseTo(12, 9);
   });
 
   test.each([
@@ -134,9 +141,12 @@ describe('no solution', () => {
 });
 
 describe('notes', () => {
-  test.each(ALL_CALCULATIONS)('an ordinary $structureType $solveFor has none', ({ structureType, solveFor, inputs }) => {
-    expect(solveUS(structureType, solveFor, inputs).notes).toEqual([]);
-  });
+  test.each(ALL_CALCULATIONS)(
+    'an ordinary $structureType $solveFor has none',
+    ({ structureType, solveFor, inputs }) => {
+      expect(solveUS(structureType, solveFor, inputs).notes).toEqual([]);
+    },
+  );
 
   test.each([
     ['circularPipe', { ...pipe, depth: 1, slope: 0.5 }, ['steep-slope']],
@@ -164,7 +174,11 @@ describe('inputs', () => {
     ['circularPipe', { ...pipe }, ['depth']],
     ['circularPipe', { depth: 0, diameter: 4e4, slope: 1.1, n: 0.007 }, ['depth', 'diameter', 'slope', 'n']],
     ['rectChannel', { depth: 2, height: 1, width: 1, slope: 0.01, n: 0.02 }, ['depth']],
-    ['vChannel', { depth: 1, leftSlope: 0, rightSlope: 0, slope: 0.01, n: 0.02 }, ['leftSlope', 'rightSlope']],
+    [
+      'vChannel',
+      { depth: 1, leftSlope: 0, rightSlope: 0, slope: 0.01, n: 0.02 },
+      ['leftSlope', 'rightSlope'],
+    ],
     ['gutterComposite', { ...road, spread: 2, gutterWidth: 2 }, ['spread']],
     ['weirVNotch', { angle: 19, head: NaN, coefficient: 1.1 }, ['angle', 'head', 'coefficient']],
     ['weirGeneric', { length: 1, head: 1 }, ['coefficient', 'exponent']],
@@ -173,13 +187,22 @@ describe('inputs', () => {
     expect([errorCode, Object.keys(errors)]).toEqual(['invalid-input', keys]);
   });
 
-  test.each([undefined, null, {}, { structureType: 'constructor' }, { structureType: 'weirRect', solveFor: 'n' }])(
-    'the request %j is invalid',
-    (request) => expect(solve(request).errorCode).toBe('invalid-input'),
-  );
+  test.each([
+    undefined,
+    null,
+    {},
+    { structureType: 'constructor' },
+    { structureType: 'weirRect', solveFor: 'n' },
+  ])('the request %j is invalid', (request) => expect(solve(request).errorCode).toBe('invalid-input'));
 
   test('those that the calculation does not use are ignored', () => {
-    const { outputs } = solveUS('circularPipe', 'flow', { ...pipe, depth: 1, flow: -5, depthRatio: 9, head: NaN });
+    const { outputs } = solveUS('circularPipe', 'flow', {
+      ...pipe,
+      depth: 1,
+      flow: -5,
+      depthRatio: 9,
+      head: NaN,
+    });
     expect(outputs.flow).toBeCloseTo(fullFlow / 2, 9);
   });
 
@@ -187,7 +210,10 @@ describe('inputs', () => {
     ['US', 3.33],
     ['SI', 1.84],
   ])('an empty weir coefficient in %s is %s', (system, coefficient) => {
-    expect(solveIn(system, 'weirRect', 'flow', { length: 5, head: 1 }).outputs.flow).toBeCloseTo(5 * coefficient, 9);
+    expect(solveIn(system, 'weirRect', 'flow', { length: 5, head: 1 }).outputs.flow).toBeCloseTo(
+      5 * coefficient,
+      9,
+    );
   });
 
   test('a generic shape gives only what is known', () => {

@@ -10,7 +10,9 @@ const check = (...property) => fc.assert(fc.property(...property), SEEDED);
 const unitSystem = fc.constantFrom('US', 'SI');
 
 function expectOutputs(actual, expected, tolerance) {
-  const misses = Object.keys(expected).filter((key) => !(relativeError(actual[key], expected[key]) < tolerance));
+  const misses = Object.keys(expected).filter(
+    (key) => !(relativeError(actual[key], expected[key]) < tolerance),
+  );
   expect(misses).toEqual([]);
 }
 
@@ -19,16 +21,19 @@ test('there are 8 families, 14 structures and 48 calculations', () => {
   for (const { type, unknowns } of STRUCTURES) expect(Object.keys(unknowns)).toEqual(unknownsOf(type));
 });
 
-test.each(ALL_CALCULATIONS)('$structureType: a hidden $solveFor comes back', ({ structureType, solveFor }) => {
-  check(KNOWN[structureType], unitSystem, (known, system) => {
-    const { flow, ...geometry } = byHand(structureType, system, known);
-    fc.pre(flow < 1e6);
-    const { inputs, answer } = hide(structureType, solveFor, { ...known, flow });
-    const { outputs } = solveIn(system, structureType, solveFor, inputs);
-    expect(relativeError(outputs[solveFor], answer)).toBeLessThan(1e-7);
-    expectOutputs(outputs, geometry, 1e-6);
-  });
-});
+test.each(ALL_CALCULATIONS)(
+  '$structureType: a hidden $solveFor comes back',
+  ({ structureType, solveFor }) => {
+    check(KNOWN[structureType], unitSystem, (known, system) => {
+      const { flow, ...geometry } = byHand(structureType, system, known);
+      fc.pre(flow < 1e6);
+      const { inputs, answer } = hide(structureType, solveFor, { ...known, flow });
+      const { outputs } = solveIn(system, structureType, solveFor, inputs);
+      expect(relativeError(outputs[solveFor], answer)).toBeLessThan(1e-7);
+      expectOutputs(outputs, geometry, 1e-6);
+    });
+  },
+);
 
 test.each(['circularPipe', 'ellipticalPipe', 'trapChannel', 'vChannel'])(
   '%s: at critical depth Q²·T = g·A³',
@@ -64,7 +69,11 @@ const GUTTER_GAP = (0.56 * 0.3048 ** (1 / 3)) / 0.376;
 const GRAVITY_GAP = Math.sqrt((32.174 * 0.3048) / 9.81);
 const gapOf = (structureType) =>
   ({ weirRect: 1, weirGeneric: 1, weirCipolletti: (3.367 * 0.3048 ** 0.5) / 1.859 })[structureType] ??
-  (/Pipe|Channel/.test(structureType) ? MANNING_GAP : /gutter/.test(structureType) ? GUTTER_GAP : GRAVITY_GAP);
+  (/Pipe|Channel/.test(structureType)
+    ? MANNING_GAP
+    : /gutter/.test(structureType)
+      ? GUTTER_GAP
+      : GRAVITY_GAP);
 
 test.each(STRUCTURE_TYPES)('%s: the two systems differ by just their constants', (structureType) => {
   check(KNOWN[structureType], (known) => {
@@ -80,19 +89,24 @@ const numbersIn = (value) =>
     ? Object.values(value).flatMap(numbersIn)
     : [value].filter((leaf) => typeof leaf === 'number');
 
-test.each(STRUCTURES)('$type: no input throws or gives a number that is not finite', ({ type, variables }) => {
-  const extreme = ({ min, max }) =>
-    fc.oneof(
-      { weight: 6, arbitrary: between(min || 1e-12, max) },
-      { weight: 4, arbitrary: fc.constantFrom(max, min || Number.MIN_VALUE, min || 1e-160) },
-      { weight: 1, arbitrary: fc.oneof(fc.double(), fc.anything()) },
+test.each(STRUCTURES)(
+  '$type: no input throws or gives a number that is not finite',
+  ({ type, variables }) => {
+    const extreme = ({ min, max }) =>
+      fc.oneof(
+        { weight: 6, arbitrary: between(min || 1e-12, max) },
+        { weight: 4, arbitrary: fc.constantFrom(max, min || Number.MIN_VALUE, min || 1e-160) },
+        { weight: 1, arbitrary: fc.oneof(fc.double(), fc.anything()) },
+      );
+    const inputs = fc.record(
+      Object.fromEntries(variables.map((variable) => [variable.key, extreme(variable)])),
     );
-  const inputs = fc.record(Object.fromEntries(variables.map((variable) => [variable.key, extreme(variable)])));
-  const request = fc.record({ solveFor: fc.constantFrom(...unknownsOf(type)), unitSystem, inputs });
-  fc.assert(
-    fc.property(request, (rest) => {
-      expect(numbersIn(solve({ structureType: type, ...rest })).every(Number.isFinite)).toBe(true);
-    }),
-    { ...SEEDED, numRuns: 600 },
-  );
-});
+    const request = fc.record({ solveFor: fc.constantFrom(...unknownsOf(type)), unitSystem, inputs });
+    fc.assert(
+      fc.property(request, (rest) => {
+        expect(numbersIn(solve({ structureType: type, ...rest })).every(Number.isFinite)).toBe(true);
+      }),
+      { ...SEEDED, numRuns: 600 },
+    );
+  },
+);

@@ -23,11 +23,14 @@ export const KNOWN = {
     ...rest,
     depth: ratio * rest.diameter,
   })),
-  ellipticalPipe: derived({ rise: size, shape: between(0.3, 4), fill, ...bed }, ({ fill: ratio, shape, ...rest }) => ({
-    ...rest,
-    span: shape * rest.rise,
-    depth: ratio * rest.rise,
-  })),
+  ellipticalPipe: derived(
+    { rise: size, shape: between(0.3, 4), fill, ...bed },
+    ({ fill: ratio, shape, ...rest }) => ({
+      ...rest,
+      span: shape * rest.rise,
+      depth: ratio * rest.rise,
+    }),
+  ),
   rectChannel: fc.record({ width: between(0.05, 500), depth: between(0.001, 8), ...bed }),
   trapChannel: fc.record({ width: between(0.05, 500), depth: between(0.001, 8), ...banks, ...bed }),
   vChannel: fc.record({ depth: between(0.001, 8), ...banks, ...bed }),

@@ -4,14 +4,23 @@ export const CFS = FT ** 3;
 
 const LENGTHS = [
   ...['depth', 'diameter', 'height', 'freeboard', 'width', 'spread', 'gutterWidth', 'length', 'head', 'span'],
-  ...['rise', 'wettedPerimeter', 'hydraulicRadius', 'topWidth', 'criticalDepth', 'standardDiameter', 'velocity'],
+  ...[
+    'rise',
+    'wettedPerimeter',
+    'hydraulicRadius',
+    'topWidth',
+    'criticalDepth',
+    'standardDiameter',
+    'velocity',
+  ],
 ];
 
 /** One US unit of a variable, in SI. */
 export function usUnit(structureType, key, { exponent = 1.5 }) {
   if (key === 'flow' || key === 'fullFlow') return CFS;
   if (key === 'area') return FT ** 2;
-  if (key === 'coefficient' && ['weirRect', 'weirGeneric'].includes(structureType)) return FT ** (2 - exponent);
+  if (key === 'coefficient' && ['weirRect', 'weirGeneric'].includes(structureType))
+    return FT ** (2 - exponent);
   return LENGTHS.includes(key) ? FT : 1;
 }
 

@@ -12,7 +12,10 @@ const CASES = {
   trapChannel: [['flow', 'depth', 'width', 'slope'], { depth: 1.5, width: 4, ...banks, ...bed }],
   vChannel: [['flow', 'depth', 'slope'], { depth: 1.5, ...banks, ...bed }],
   gutterUniform: [['flow', 'crossSlope', 'roadSlope', 'spread'], road],
-  gutterComposite: [['flow', 'crossSlope', 'roadSlope', 'spread'], { ...road, gutterWidth: 2, gutterSlope: 0.1 }],
+  gutterComposite: [
+    ['flow', 'crossSlope', 'roadSlope', 'spread'],
+    { ...road, gutterWidth: 2, gutterSlope: 0.1 },
+  ],
   weirRect: [['flow', 'length', 'head'], { length: 4, head: 0.8, coefficient: 3.2 }],
   weirVNotch: [['flow', 'angle', 'head'], { angle: 60, head: 0.8, coefficient: 0.59 }],
   weirCipolletti: [['flow', 'length', 'head'], { length: 4, head: 0.8 }],

@@ -8,7 +8,11 @@ const CONSTANTS = {
 
 function circle({ diameter: D, depth: y }) {
   const theta = 2 * acos(1 - (2 * y) / D);
-  return { area: (D * D * (theta - sin(theta))) / 8, wettedPerimeter: (D * theta) / 2, topWidth: D * sin(theta / 2) };
+  return {
+    area: (D * D * (theta - sin(theta))) / 8,
+    wettedPerimeter: (D * theta) / 2,
+    topWidth: D * sin(theta / 2),
+  };
 }
 
 // The area is exact. The arc is five-point Gauss-Legendre on 40 panels, where the solver uses Simpson's rule.
@@ -62,7 +66,13 @@ function compositeGutter(values, constants) {
   const Eo = 1 / (1 + Sw / Sx / ((1 + Sw / Sx / (T / W - 1)) ** (8 / 3) - 1));
   const Qs = uniformGutter({ ...values, spread: T - W }, constants).flow;
   const a = W * (Sw - Sx);
-  return { flow: Qs / (1 - Eo), frontalRatio: Eo, depth: T * Sx + a, area: (Sx * T * T + a * W) / 2, topWidth: T };
+  return {
+    flow: Qs / (1 - Eo),
+    frontalRatio: Eo,
+    depth: T * Sx + a,
+    area: (Sx * T * T + a * W) / 2,
+    topWidth: T,
+  };
 }
 
 const orifice =
@@ -86,7 +96,10 @@ const FORMULAS = {
   }),
   weirVNotch({ coefficient: Cd, angle, head: H }, { g }) {
     const z = tan((angle * PI) / 360);
-    return { flow: Cd * (8 / 15) * sqrt(2 * g) * z * H ** 2.5, ...trapezoid({ depth: H, leftSlope: z, rightSlope: z }) };
+    return {
+      flow: Cd * (8 / 15) * sqrt(2 * g) * z * H ** 2.5,
+      ...trapezoid({ depth: H, leftSlope: z, rightSlope: z }),
+    };
   },
   weirCipolletti: ({ length: L, head: H }, { cipolletti }) => ({
     flow: cipolletti * L * H ** 1.5,

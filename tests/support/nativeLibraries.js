@@ -23,7 +23,8 @@ const mockStorage = {
   async getItem(key) {
     const value = mockDevice.storage.get(key) ?? null;
     // Android writes an oversized value and then cannot read it back.
-    if (mockDevice.failsToRead || Buffer.byteLength(value ?? '') > ANDROID_ROW_BYTES) throw new Error('read failed');
+    if (mockDevice.failsToRead || Buffer.byteLength(value ?? '') > ANDROID_ROW_BYTES)
+      throw new Error('read failed');
     return value;
   },
   async setItem(key, value) {
@@ -48,9 +49,11 @@ function mockMail(options, callback) {
 }
 
 async function mockShare(options) {
-  if (!options.url.startsWith('file://') || mockDevice.shareOutcome === 'fails') throw new Error('cannot share');
+  if (!options.url.startsWith('file://') || mockDevice.shareOutcome === 'fails')
+    throw new Error('cannot share');
   mockDevice.shares.push(options);
-  if (mockDevice.shareOutcome === 'cancels' && options.failOnCancel !== false) throw new Error('User did not share');
+  if (mockDevice.shareOutcome === 'cancels' && options.failOnCancel !== false)
+    throw new Error('User did not share');
   return { success: mockDevice.shareOutcome === 'shares' };
 }
 
@@ -58,4 +61,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({ __esModule: true
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: mockGeneratePDF }));
 jest.mock('react-native-mail', () => ({ __esModule: true, default: { mail: mockMail } }));
 jest.mock('react-native-share', () => ({ __esModule: true, default: { open: mockShare } }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

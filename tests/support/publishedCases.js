@@ -4,7 +4,12 @@ import { siToUS, usToSI } from './conversions.js';
 /** Solves a published case and lists each printed value that it misses. Jest and the Hermes check share this. */
 export function missesOf({ structureType, solveFor, unitSystem, inputs, expected }) {
   const isUS = unitSystem === 'US';
-  const result = solve({ structureType, solveFor, unitSystem, inputs: isUS ? usToSI(structureType, inputs) : inputs });
+  const result = solve({
+    structureType,
+    solveFor,
+    unitSystem,
+    inputs: isUS ? usToSI(structureType, inputs) : inputs,
+  });
   if (result.status !== 'solved') return [result.errorCode];
   const outputs = isUS ? siToUS(structureType, result.outputs) : result.outputs;
   return Object.entries(expected)

@@ -33,12 +33,17 @@ function upright(side, [from, to], place, surround, { title, value }) {
 function level(side, [from, to], place, surround, name) {
   const y = surround[side] + (side === 'top' ? -GAP : GAP);
   const ends = [from, to].map((distance) => [place([distance, 0])[0], y]);
-  const reach = side === 'top' ? place([0, 0])[1] : (surround.top + surround.bottom) / 2;
+  const reach = side === 'top' ? place([0, 0])[1] : surround.middle;
   return {
     ends,
     guides: ends.map((end) => [end, [end[0], reach]]),
     labels: [
-      { text: oneLine(name), x: (ends[0][0] + ends[1][0]) / 2, y: y + (side === 'top' ? -6 : 15), anchor: 'middle' },
+      {
+        text: oneLine(name),
+        x: (ends[0][0] + ends[1][0]) / 2,
+        y: y + (side === 'top' ? -6 : 15),
+        anchor: 'middle',
+      },
     ],
   };
 }

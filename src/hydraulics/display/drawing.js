@@ -12,16 +12,21 @@ import { resultReader, solvedValues } from './summary.js';
 //   dimensions    { left, right, top, bottom }, each [key, from, to]
 //   callouts      { topLeft, topRight, bottomRight }, each a list of keys
 
-const SURROUND = { ground: 7, plate: 16, wall: 22 };
+const GROUND = 7;
+const PLATE = 16;
+const POOL = 20;
 
-function surroundOf(outline, edge, box) {
-  if (outline.poolLevel !== undefined) {
-    const margin = SURROUND.wall;
-    return { ...box, left: box.left - margin, right: box.right + margin, top: box.top - 8, bottom: box.bottom + 8 };
-  }
-  if (outline.isClosed) return box;
-  const margin = outline.isPlate ? SURROUND.plate : SURROUND.ground;
-  return { ...box, left: edge[0][0] - SURROUND.ground, right: box.right + SURROUND.ground, bottom: box.bottom + margin };
+const grown = ({ left, right, top, bottom }, sides, below, above = 0) => ({
+  left: left - sides,
+  right: right + sides,
+  top: top - above,
+  bottom: bottom + below,
+});
+
+/** The box of the earth, plate or tank around a section. */
+function surroundOf({ poolLevel, isClosed, isPlate }, box) {
+  if (poolLevel !== undefined) return grown(box, POOL + GROUND, 2 * GROUND, GROUND);
+  return isClosed ? box : grown(box, GROUND, isPlate ? PLATE : GROUND);
 }
 
 const corners = ({ left, right, bottom }, top) => [
@@ -32,17 +37,21 @@ const corners = ({ left, right, bottom }, top) => [
 ];
 
 function captionOf(structure, isSolved, exaggeration) {
-  const scale = exaggeration > 1 ? `Vertical scale exaggerated ×${exaggeration}` : 'To scale';
-  return [structure.qualifier, structure.isNominal && 'Nominal shape', isSolved ? scale : 'Sketch, not to scale']
-    .filter((part) => part && !(structure.isNominal && part === 'To scale'))
-    .join('. ');
+  const parts = [
+    structure.qualifier,
+    structure.isNominal && 'Nominal shape',
+    !isSolved && 'Sketch, not to scale',
+    isSolved && exaggeration > 1 && `Vertical scale exaggerated ×${exaggeration}`,
+    isSolved && exaggeration === 1 && !structure.isNominal && 'To scale',
+  ];
+  return parts.filter(Boolean).join('. ');
 }
 
 function draw(structure, values, readKey) {
   const outline = structure.outline(values);
   const { place, box, exaggeration } = fitToCanvas(outline);
   const edge = outline.bed(outline.height).map(place);
-  const surround = surroundOf(outline, edge, box);
+  const surround = { ...surroundOf(outline, box), middle: place([0, outline.height / 2])[1] };
   const hasPool = outline.poolLevel !== undefined;
 
   function name(key) {
@@ -60,7 +69,7 @@ function draw(structure, values, readKey) {
     const shapes = [{ part: 'water', path: pathThrough(water, true) }];
     if (!hasPool) return shapes;
     const [, surface] = place([0, Math.min(level, outline.poolLevel)]);
-    return [{ part: 'pool', path: pathThrough(corners(surround, surface), true) }, ...shapes];
+    return [{ part: 'pool', path: pathThrough(corners(grown(box, POOL, GROUND), surface), true) }, ...shapes];
   }
 
   return {

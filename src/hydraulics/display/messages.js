@@ -15,7 +15,8 @@ export function rangeText(variable, reader) {
 /** What a red field allows. */
 export function problemText(structure, variable, problem, values, reader) {
   const other = variableOf(structure, problem.limitKey);
-  const otherIs = (limitSide) => `${other.label.toLowerCase()}, ${reader.limit(other, values[other.key], limitSide)}`;
+  const otherIs = (limitSide) =>
+    `${other.label.toLowerCase()}, ${reader.limit(other, values[other.key], limitSide)}`;
   switch (problem.code) {
     case 'above-other':
       return `Must not exceed the ${otherIs('most')}.`;
@@ -51,7 +52,9 @@ export const noteText = (note, reader) => NOTE_TEXT[note.code](note, reader);
 
 export function failureHeadline({ errorCode, limitSide }) {
   if (errorCode !== 'no-solution') return 'The calculation did not converge';
-  return limitSide === 'least' ? 'Flow is too small for this section' : 'Flow exceeds capacity for this section';
+  return limitSide === 'least'
+    ? 'Flow is too small for this section'
+    : 'Flow exceeds capacity for this section';
 }
 
 export function failureDetail({ limit, limitSide }, solveFor, reader) {

@@ -10,9 +10,9 @@ export const isAliasOpen = (alias, values) => alias.needs.every((key) => values[
 
 // Second readings that restate the meaning, where a slip would be one of meaning and not of unit.
 const MEANINGS = {
-  sideSlope: (run) =>
+  bankAngle: (run) =>
     run === 0 ? 'vertical wall' : `${formatBrief((Math.atan2(1, run) * 180) / Math.PI)}° from level`,
-  percent: (ratio) => `${formatBrief(ratio)} of the height`,
+  fraction: (ratio) => `${formatBrief(ratio)} × diameter`,
 };
 
 /**
@@ -37,11 +37,15 @@ export function createReader({ unitSystem, decimals, values = {}, typedDigits = 
   function aliasReading({ alias }, value) {
     if (!alias || !isAliasOpen(alias, values)) return undefined;
     const amount = alias.from(value, values);
-    return amount < 0 ? `no ${alias.name}: flatter than the road` : `${brief(alias.dimension, amount)} ${alias.name}`;
+    return amount < 0
+      ? `no ${alias.name}: flatter than the road`
+      : `${brief(alias.dimension, amount)} ${alias.name}`;
   }
 
   function secondReading(quantity, value, digits) {
-    const other = units(quantity)[1] ? brief(quantity.dimension, value, digits) : MEANINGS[quantity.dimension]?.(value);
+    const other = units(quantity)[1]
+      ? brief(quantity.dimension, value, digits)
+      : MEANINGS[quantity.restatedAs]?.(value);
     return [other, aliasReading(quantity, value)].filter(Boolean).join(', ');
   }
 

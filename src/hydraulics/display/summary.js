@@ -1,8 +1,9 @@
 import { CONSTANTS } from '../constants.js';
+import { sizeJustMissed } from '../standardSizes.js';
 import { structureOf } from '../structures/index.js';
 import { variableOf } from '../variables.js';
 import { failureDetail, failureHeadline, noteText } from './messages.js';
-import { createReader, withUnit } from './readings.js';
+import { createReader, titleOf, withUnit } from './readings.js';
 
 // A calculation is { structureType, solveFor, unitSystem, inputs, typedDigits, result }, where `unitSystem` is the
 // one on screen and `result` is null or what `solve` gave.
@@ -38,8 +39,14 @@ export function describeResult(calculation, decimals) {
 
   function readOutput(output) {
     const reading = reader.read(output, result.outputs[output.key]);
-    const isFromOtherList = output.dimension === 'pipeSize' && result.unitSystem !== unitSystem;
-    return isFromOtherList ? { ...reading, title: `${reading.title} (${result.unitSystem} list)` } : reading;
+    if (output.dimension !== 'pipeSize') return reading;
+    const missed = sizeJustMissed(result.outputs[solveFor], result.unitSystem);
+    return {
+      ...reading,
+      title:
+        result.unitSystem === unitSystem ? reading.title : `${reading.title} (${result.unitSystem} list)`,
+      second: missed ? `${reader.inWords(output, missed)} is just short` : '',
+    };
   }
 
   const others = structure.outputs.filter(
@@ -58,6 +65,14 @@ export const describeFailure = ({ solveFor, unitSystem, result }, decimals) => (
   headline: failureHeadline(result),
   detail: failureDetail(result, solveFor, createReader({ unitSystem, decimals })),
 });
+
+/** The unknown and what became of it, in one line. */
+export function outcomeLine(calculation, decimals) {
+  const { structureType, solveFor, result } = calculation;
+  const unknown = variableOf(structureOf(structureType), solveFor);
+  if (result?.status !== 'solved') return `${titleOf(unknown)}: ${result ? 'no solution' : 'not calculated'}`;
+  return `${titleOf(unknown)} = ${resultReader(calculation, decimals).inWords(unknown, result.outputs[solveFor])}`;
+}
 
 /** A structure's constants in one system, each as { name, text }: "k = 1.486". */
 export const describeConstants = (structure, unitSystem) =>

@@ -6,7 +6,13 @@ import { trapezoid } from '../sections/trapezoid.js';
 import { atMost, oneSideSlopes } from '../validation.js';
 import { bedSlope, flow, length, MAX_LENGTH, normalDepth, roughness, sideSlopes } from '../variables.js';
 import { hec22 } from './references.js';
-import { MANNING_CONSTANTS, manningFormulas, OPEN_FLOW_OUTPUTS, steepBed, UNIFORM_FLOW } from './uniformFlow.js';
+import {
+  MANNING_CONSTANTS,
+  manningFormulas,
+  OPEN_FLOW_OUTPUTS,
+  steepBed,
+  UNIFORM_FLOW,
+} from './uniformFlow.js';
 
 const DRAWN_BANK = 1.25;
 

@@ -29,15 +29,27 @@ function splitFlow(values, constants) {
 
 const roadVariables = [
   flow,
-  slope('crossSlope', 'Cross slope', 'Sx', 'The pavement’s fall toward the curb divided by its width. 2% is 0.02.'),
+  slope(
+    'crossSlope',
+    'Cross slope',
+    'Sx',
+    'The pavement’s fall toward the curb divided by its width. 2% is 0.02.',
+  ),
   slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.'),
   length('spread', 'Spread', 'T', 'The width of the water, from the face of the curb out across the road.'),
 ];
 
 const gutterOutputs = (...more) =>
   outputsNamed([...SECTION_OUTPUTS, 'depth', ...more], {
-    depth: { label: 'Depth at curb', symbol: 'd', help: 'The depth of water against the curb.', isHighlight: true },
-    wettedPerimeter: { help: 'The length of road and curb that the water touches. The flow formula does not use it.' },
+    depth: {
+      label: 'Depth at curb',
+      symbol: 'd',
+      help: 'The depth of water against the curb.',
+      isHighlight: true,
+    },
+    wettedPerimeter: {
+      help: 'The length of road and curb that the water touches. The flow formula does not use it.',
+    },
   });
 
 const road = {

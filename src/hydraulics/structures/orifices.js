@@ -92,7 +92,9 @@ export const orificeCircular = {
   notes: [lowOrificeHead('diameter')],
   sketch: { diameter: 0.6, head: 0.9 },
   outline: (values) =>
-    openingOutline(circle(values.diameter), values.diameter, values, { right: ['diameter', 0, values.diameter] }),
+    openingOutline(circle(values.diameter), values.diameter, values, {
+      right: ['diameter', 0, values.diameter],
+    }),
   icon: { wall: WALL_ICON + ROUND_ICON, water: POOL_ICON + ROUND_ICON },
 };
 

@@ -6,7 +6,13 @@ import { nextStandardDiameter } from '../standardSizes.js';
 import { atMost } from '../validation.js';
 import { bedSlope, flow, length, normalDepth, percent, roughness } from '../variables.js';
 import { hec22 } from './references.js';
-import { MANNING_CONSTANTS, manningFormulas, OPEN_FLOW_OUTPUTS, steepBed, UNIFORM_FLOW } from './uniformFlow.js';
+import {
+  MANNING_CONSTANTS,
+  manningFormulas,
+  OPEN_FLOW_OUTPUTS,
+  steepBed,
+  UNIFORM_FLOW,
+} from './uniformFlow.js';
 
 const PIPE_OUTPUTS = [...OPEN_FLOW_OUTPUTS, 'depthRatio', 'fullFlow'];
 const TWO_DEPTHS = 'Just under full, two depths carry the same flow. A solved depth is the lower one.';
@@ -34,7 +40,7 @@ export const circularPipe = {
       'Percent full',
       '',
       'When sizing a pipe, the design depth as a percentage of the diameter. Give this or the depth; with neither, the pipe is sized flowing full.',
-      { onlyFor: 'diameter', optional: true, default: () => 1, replaces: 'depth' },
+      { onlyFor: 'diameter', optional: true, default: () => 1, replaces: 'depth', restatedAs: 'fraction' },
     ),
     length('diameter', 'Diameter', 'D', 'The inside diameter of the pipe.'),
     bedSlope,
@@ -52,7 +58,8 @@ export const circularPipe = {
   measure(values, constants, { solveFor, unitSystem }) {
     const measured = measurePipe(circleOf(values), depthIn(values), values, constants);
     if (values.depth === undefined) measured.depth = depthIn(values);
-    if (solveFor === 'diameter') measured.standardDiameter = nextStandardDiameter(values.diameter, unitSystem);
+    if (solveFor === 'diameter')
+      measured.standardDiameter = nextStandardDiameter(values.diameter, unitSystem);
     return measured;
   },
   notes: [twoDepths(circleOf), steepBed],
@@ -108,7 +115,11 @@ export const ellipticalPipe = {
     height: rise,
     depth,
     isClosed: true,
-    dimensions: { left: ['depth', 0, depth], right: ['rise', 0, rise], bottom: ['span', -span / 2, span / 2] },
+    dimensions: {
+      left: ['depth', 0, depth],
+      right: ['rise', 0, rise],
+      bottom: ['span', -span / 2, span / 2],
+    },
   }),
   icon: { wall: 'M2 16a14 9 0 1 0 28 0a14 9 0 1 0-28 0', water: 'M2 16a14 9 0 0 0 28 0z' },
 };

@@ -9,7 +9,7 @@ export const steepBed = steepSlope('slope');
 export const manningFormulas = (...geometry) => [
   'Q = (k/n)·A·R^(2/3)·S^(1/2)',
   ...geometry,
-  'R = A/P;  V = Q/A;  Fr = V/√(g·A/T)',
+  'R = A/P;  V = Q/A;  Fr = V/(g·A/T)^(1/2)',
   'yc is the depth at which Q²·T = g·A³',
 ];
 

@@ -70,7 +70,8 @@ export const weirRect = {
       'The weir coefficient, which has units and converts with them. Left empty, it is 3.33 in US units and 1.84 in SI.',
       {
         optional: true,
-        default: (system) => toSI(RECTANGULAR_COEFFICIENT[system], weirCoefficientUnit(CREST_EXPONENT, system)),
+        default: (system) =>
+          toSI(RECTANGULAR_COEFFICIENT[system], weirCoefficientUnit(CREST_EXPONENT, system)),
         exponentOf: () => CREST_EXPONENT,
       },
     ),
@@ -120,7 +121,11 @@ export const weirVNotch = {
     'R = A/P;  V = Q/A',
   ],
   constants: ['gravity'],
-  assumptions: ['The notch is fully contracted: well clear of the channel’s bed and sides.', SHARP_CREST, FREE_FALL],
+  assumptions: [
+    'The notch is fully contracted: well clear of the channel’s bed and sides.',
+    SHARP_CREST,
+    FREE_FALL,
+  ],
   references: [waterMeasurementManual('V-notch weirs, section 7.7')],
   sketch: { angle: 90, head: 0.6 },
   icon: { wall: 'M2 7h4l10 14L26 7h4v20H2z', water: 'M9 11l7 10l7-10z' },
@@ -135,14 +140,24 @@ export const weirCipolletti = {
   flow: (values, constants) => crestFlow(constants.cipolletti, values),
   formulas: ['Q = C·L·H^1.5', 'A = (L + H/4)·H;  P = L + H·√17/2;  T = L + H/2', 'R = A/P;  V = Q/A'],
   constants: ['cipolletti'],
-  assumptions: ['The notch is fully contracted, with sides of 1 horizontal to 4 vertical.', SHARP_CREST, FREE_FALL],
+  assumptions: [
+    'The notch is fully contracted, with sides of 1 horizontal to 4 vertical.',
+    SHARP_CREST,
+    FREE_FALL,
+  ],
   references: [waterMeasurementManual('Cipolletti weirs, section 7.12')],
   icon: { wall: 'M2 7h5l3 13h12l3-13h5v20H2z', water: 'M8 11l2 9h12l2-9z' },
 };
 
-const exponent = number('exponent', 'Exponent', 'e', 'The power of the head. It is 1.5 for most level crests.', {
-  max: 10,
-});
+const exponent = number(
+  'exponent',
+  'Exponent',
+  'e',
+  'The power of the head. It is 1.5 for most level crests.',
+  {
+    max: 10,
+  },
+);
 
 export const weirGeneric = {
   ...weir(rectangle),
@@ -159,7 +174,9 @@ export const weirGeneric = {
       'Coefficient',
       'C',
       'The weir coefficient for the units on screen. Its unit depends on the exponent, taken as 1.5 until you enter one.',
-      { exponentOf: (values) => (rangeProblem(exponent, values.exponent) ? CREST_EXPONENT : values.exponent) },
+      {
+        exponentOf: (values) => (rangeProblem(exponent, values.exponent) ? CREST_EXPONENT : values.exponent),
+      },
     ),
     exponent,
   ],

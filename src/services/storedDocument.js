@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const KEY_PREFIX = 'hydraulic-calculator/v1/';
+
+// Android stores a value past 2 MB and then cannot read it back.
+const MOST_BYTES = 2_000_000;
+
+const storageError = (code, cause) => Object.assign(new Error(code, { cause }), { code });
+
+function parse(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+const bytesIn = (text) => new TextEncoder().encode(text).length;
+
+/**
+ * One JSON value in storage that is never lost to a fault.
+ * `salvage(json)` gives { content, isWhole }: what can be used of a parsed value, and whether that is all of it.
+ */
+export function storedDocument(name, empty, salvage) {
+  const key = KEY_PREFIX + name;
+  let lastRead = { text: null, content: empty, isWhole: true };
+  let queue = Promise.resolve();
+
+  // One operation at a time, so that each sees what the one before it wrote.
+  function inTurn(operation) {
+    const outcome = queue.then(operation);
+    queue = outcome.catch(() => {});
+    return outcome;
+  }
+
+  async function fetchStored() {
+    const text = await AsyncStorage.getItem(key);
+    if (text === null) return { text, content: empty, isWhole: true };
+    if (text !== lastRead.text) lastRead = { text, ...salvage(parse(text)) };
+    return lastRead;
+  }
+
+  /** { content, fault }, where `fault` is null, 'damaged' or 'read-failed'. It writes nothing. */
+  const read = () =>
+    inTurn(fetchStored).then(
+      ({ content, isWhole }) => ({ content, fault: isWhole ? null : 'damaged' }),
+      () => ({ content: empty, fault: 'read-failed' }),
+    );
+
+  /** Applies one change to the value as it is stored now. It rejects with a `code`, leaving the value as it was. */
+  const update = (change) =>
+    inTurn(async () => {
+      const stored = await fetchStored().catch((error) => Promise.reject(storageError('read-failed', error)));
+      const content = change(stored.content);
+      const text = JSON.stringify(content);
+      const bytes = bytesIn(text);
+      if (bytes > MOST_BYTES && bytes > bytesIn(stored.text ?? '')) throw storageError('too-large');
+      try {
+        if (!stored.isWhole) await AsyncStorage.setItem(`${key}/backup/${Date.now()}`, stored.text);
+        await AsyncStorage.setItem(key, text);
+      } catch (error) {
+        throw storageError('write-failed', error);
+      }
+      lastRead = { text, content, isWhole: true };
+      return content;
+    });
+
+  return { read, update };
+}

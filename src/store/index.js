@@ -1,0 +1,11 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { calculatorReducer } from './calculatorSlice';
+import { savedReducer } from './savedSlice';
+import { settingsReducer } from './settingsSlice';
+
+export const createStore = () =>
+  configureStore({
+    reducer: { calculator: calculatorReducer, saved: savedReducer, settings: settingsReducer },
+    // In development these checks would walk every saved record on every key.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+  });

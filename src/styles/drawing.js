@@ -1,0 +1,11 @@
+export const DRAWING_LABEL_SIZE = 11.5;
+
+/** SVG attributes for each part of a cross-section, on screen and in reports. */
+export const drawingPaint = (theme) => ({
+  body: { fill: theme.earth },
+  pool: { fill: theme.pool },
+  water: { fill: theme.water },
+  wall: { fill: 'none', stroke: theme.ink, strokeWidth: 2, strokeLinejoin: 'round', strokeLinecap: 'round' },
+  guide: { fill: 'none', stroke: theme.outline, strokeWidth: 0.6, strokeDasharray: '3 3' },
+  dimension: { fill: 'none', stroke: theme.ink, strokeWidth: 1 },
+});

@@ -1,0 +1,27 @@
+@font-face {
+  font-family: IBMPlexSans-Regular;
+  src: url('../../assets/fonts/IBMPlexSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSans-SemiBold;
+  src: url('../../assets/fonts/IBMPlexSans-SemiBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A quick second tap on a key must not select its label. */
+button {
+  user-select: none;
+  -webkit-user-select: none;
+}
