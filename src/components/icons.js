@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+
+const LINE = { fill: 'none', strokeWidth: 1.8, strokeLinecap: 'round', strokeLinejoin: 'round' };
+
+const GLYPHS = {
+  back: 'M15 5l-7 7l7 7',
+  down: 'M5 9l7 7l7-7',
+  backspace: 'M9 5h12v14H9l-6-7zM12 9l6 6M18 9l-6 6',
+  info: 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0M12 11v6M12 7.5v.1',
+  save: 'M6 4h12v17l-6-4l-6 4z',
+  report: 'M6 3h8l4 4v14H6zM9 12h6M9 16h6',
+  bin: 'M5 7h14M10 4h4M7 7l1 13h8l1-13',
+  caution: 'M12 4l9 16H3zM12 10v4M12 17v.1',
+};
+
+export const Icon = memo(function Icon({ name, colour, size = 24 }) {
+  const theme = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path d={GLYPHS[name]} stroke={colour ?? theme.ink} {...LINE} />
+    </Svg>
+  );
+});
+
+export const StructureIcon = memo(function StructureIcon({ icon }) {
+  const theme = useTheme();
+  return (
+    <Svg width={36} height={36} viewBox="0 0 32 32" aria-hidden>
+      <Path d={icon.water} fill={theme.water} fillRule="evenodd" />
+      <Path d={icon.wall} stroke={theme.ink} {...LINE} strokeWidth={1.5} />
+    </Svg>
+  );
+});

@@ -1,0 +1,66 @@
+import { memo, useCallback, useRef } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../components/Button';
+import { Field } from '../components/Field';
+import { Outcome } from '../components/Outcome';
+import { RevealingScroll } from '../components/RevealingScroll';
+import { selectCalculation, selectCanUndoClear, selectFields } from '../store/calculatorSelectors';
+import { calculatorEvents as events } from '../store/calculatorSlice';
+import { selectDecimals } from '../store/settingsSlice';
+
+const atRight = { alignSelf: 'flex-end', paddingLeft: 16, paddingRight: 16 };
+
+/** The part of the Calculator that scrolls: the fields, then the result and its drawing. */
+export const CalculatorSheet = memo(function CalculatorSheet({ onPickMaterial }) {
+  const dispatch = useDispatch();
+  const calculation = useSelector(selectCalculation);
+  const fields = useSelector(selectFields);
+  const decimals = useSelector(selectDecimals);
+  const canUndoClear = useSelector(selectCanUndoClear);
+  const focusedRef = useRef(null);
+  const outcomeRef = useRef(null);
+
+  const focusField = useCallback((key) => dispatch(events.fieldFocused(key)), [dispatch]);
+  const clear = useCallback(
+    () => dispatch(canUndoClear ? events.clearUndone() : events.clearPressed()),
+    [dispatch, canUndoClear],
+  );
+
+  const { structureType, inputs, result } = calculation;
+  const focused = fields.find((field) => field.isFocused);
+  const inView = focused
+    ? // A message above or in the field moves or grows it.
+      { targetRef: focusedRef, cause: [focused.key, ...fields.map(({ message }) => message)].join() }
+    : { targetRef: result ? outcomeRef : undefined, cause: result };
+
+  return (
+    <RevealingScroll {...inView}>
+      {fields.map(({ key, ...field }) => (
+        <Field
+          key={key}
+          name={key}
+          {...field}
+          ref={field.isFocused ? focusedRef : undefined}
+          onFocus={focusField}
+          onPick={onPickMaterial}
+        />
+      ))}
+      <Button
+        testID="clear-entries"
+        tone="quiet"
+        variant="control"
+        label={canUndoClear ? 'Undo' : 'Clear'}
+        aria-label={canUndoClear ? 'Undo' : 'Clear all entries'}
+        style={atRight}
+        disabled={!canUndoClear && Object.keys(inputs).length === 0}
+        onPress={clear}
+      />
+      <Outcome
+        ref={outcomeRef}
+        structureType={structureType}
+        calculation={result ? calculation : null}
+        decimals={decimals}
+      />
+    </RevealingScroll>
+  );
+});

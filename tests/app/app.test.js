@@ -1,0 +1,148 @@
+// The whole app on React Native's own components. Jest runs this file as iOS and as Android.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { App } from '../../src/screens/App';
+import { example, STRUCTURE_TYPES } from '../support/examples';
+
+/** A phone throws on text outside <Text>, which the test renderer lets pass. */
+const strayText = ({ type, children }) =>
+  (children ?? []).flatMap((child) =>
+    typeof child === 'string' ? (type === 'Text' ? [] : [child]) : strayText(child),
+  );
+
+async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(strayText({ children: [screen.toJSON()].flat() })).toEqual([]);
+}
+
+async function tap(...ids) {
+  for (const id of ids) {
+    fireEvent.press(screen.getByTestId(id));
+    if (!/^(key-(\d|point)|field)/.test(id)) await settle();
+  }
+}
+
+async function solve({ structureType, solveFor, inputs }) {
+  await tap(`structure-${structureType}`, `solve-for-${solveFor}`);
+  for (const [key, value] of Object.entries(inputs)) {
+    await tap(`field-${key}`, ...[...String(value)].map((digit) => `key-${digit === '.' ? 'point' : digit}`));
+  }
+  await tap('key-calc');
+}
+
+const solveHalfFullPipe = () =>
+  solve({
+    structureType: 'circularPipe',
+    solveFor: 'flow',
+    inputs: { depth: 1, diameter: 2, slope: 0.01, n: 0.013 },
+  });
+
+async function goBack() {
+  fireEvent.press(screen.getByLabelText('Go back'));
+  await settle();
+}
+
+beforeEach(async () => {
+  resetDevice();
+  jest.useFakeTimers();
+  jest.spyOn(console, 'error');
+  render(<App />);
+  await settle();
+});
+
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
+
+test.each(STRUCTURE_TYPES)('%s solves, and its Info and report render', async (structureType) => {
+  const calculation = example(structureType, 'flow');
+  await solve(calculation);
+  expect(Number(screen.getByTestId('value-flow').props.children)).toBeCloseTo(calculation.answer, 2);
+  await tap('open-info');
+  expect(screen.getByText('Formulas')).toBeOnTheScreen();
+  await goBack();
+  await tap('open-report');
+  expect(screen.getByText('Inputs')).toBeOnTheScreen();
+});
+
+test('the result is announced, by a live region or on iOS by a call', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await solveHalfFullPipe();
+  const calls = Platform.OS === 'ios' ? [['Flow Q: 11.311 cfs. Supercritical flow']] : [];
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(calls);
+});
+
+test('the back button closes the pad before it leaves the screen', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await tap('structure-vChannel');
+  const [, onBack] = listen.mock.calls.at(-1);
+  await act(async () => expect(onBack()).toBe(true));
+  expect(screen.queryByTestId('key-7')).toBeNull();
+  expect(screen.getByTestId('field-depth')).toBeOnTheScreen();
+});
+
+test('the picker fills n', async () => {
+  await tap('structure-vChannel', 'open-roughness', 'material-concrete-pipe-or-culvert');
+  expect(screen.getByTestId('value-n')).toHaveTextContent('0.013');
+});
+
+test('a failed save says so and loses nothing, and the record can then be reopened and deleted', async () => {
+  await solveHalfFullPipe();
+  await tap('open-save');
+  fireEvent.changeText(screen.getByTestId('save-name'), 'Outfall A');
+  device.failsToWrite = () => true;
+  await tap('save-confirm');
+  expect(screen.getByText('Could not save')).toBeOnTheScreen();
+  device.failsToWrite = () => false;
+  await tap('save-confirm');
+  await goBack();
+  await tap('open-saved');
+  expect(screen.getByText('Outfall A')).toBeOnTheScreen();
+  await tap('saved-row');
+  expect(screen.getByTestId('value-flow')).toHaveTextContent('11.311');
+  await goBack();
+  await tap('saved-delete', 'delete-confirm');
+  expect(screen.getByText('No saved calculations yet. Run one and tap Save.')).toBeOnTheScreen();
+});
+
+describe('the report', () => {
+  const PATH = '/cache/Circular-pipe-report.pdf';
+
+  beforeEach(async () => {
+    await solveHalfFullPipe();
+    await tap('open-report');
+  });
+
+  test('E-mail opens the composer with the PDF, and can be used again', async () => {
+    await tap('report-email', 'report-email');
+    expect(device.mails).toHaveLength(2);
+    expect(device.mails[0].attachments).toEqual([
+      { path: PATH, type: 'pdf', name: 'Circular-pipe-report.pdf' },
+    ]);
+    expect([device.shares, screen.queryByText('No mail account set up')]).toEqual([[], null]);
+  });
+
+  test('without mail it says so and shares, and cancelling is no error', async () => {
+    Object.assign(device, { hasMail: false, shareOutcome: 'cancels' });
+    await tap('report-email');
+    expect(screen.getByText('No mail account set up')).toBeOnTheScreen();
+    expect(device.shares).toEqual([
+      expect.objectContaining({ url: `file://${PATH}`, type: 'application/pdf' }),
+    ]);
+  });
+
+  test('a share sheet that fails says so', async () => {
+    device.shareOutcome = 'fails';
+    await tap('report-share');
+    expect(screen.getByText('Could not share the PDF')).toBeOnTheScreen();
+  });
+
+  test.each(['fails', 'hangs'])(
+    'when rendering %s, an error shows and the preview stays',
+    async (pdfOutcome) => {
+      device.pdfOutcome = pdfOutcome;
+      await tap('report-share');
+      await act(() => jest.advanceTimersByTimeAsync(30_000));
+      expect(screen.getByText('Could not create the PDF')).toBeOnTheScreen();
+      expect(screen.getByText('Inputs')).toBeOnTheScreen();
+    },
+  );
+});

@@ -1,0 +1,168 @@
+// The specification's twelve acceptance checks, on the pad.
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { assertNear, HALF_FULL_PIPE, userTest } from '../support/browserTest.js';
+
+const waterHeight = (user) =>
+  user.page.evaluate(() => {
+    const height = (part) => document.querySelector(`[data-testid="drawn-${part}"]`).getBBox().height;
+    return height('water') / height('wall');
+  });
+
+userTest('1, 2, 5: pipe flow, its water, the unit switch and its diameter', async (user) => {
+  await user.solve(HALF_FULL_PIPE);
+  assertNear(await user.value('flow'), 11.3, 0.01);
+  assert.ok((await waterHeight(user)) < 0.499, 'the water starts low');
+  await user.page.waitForTimeout(1500);
+  assertNear(await waterHeight(user), 0.5, 0.001);
+
+  await user.tap('units-SI');
+  assert.deepEqual([await user.value('flow'), await user.value('diameter')], ['0.320', '0.610']);
+  await user.tap('units-US');
+  assert.equal(await user.value('diameter'), '2.000');
+
+  await user.tap('solve-for-diameter');
+  await user.type('11.3');
+  await user.tap('key-calc');
+  assertNear(await user.value('diameter'), 2, 0.002);
+});
+
+userTest(
+  '1: under reduced motion the water stands at once',
+  async (user) => {
+    await user.solve(HALF_FULL_PIPE);
+    assertNear(await waterHeight(user), 0.5, 0.001);
+  },
+  { reducedMotion: 'reduce' },
+);
+
+userTest('3: flow beyond capacity', async (user) => {
+  await user.solve({
+    ...HALF_FULL_PIPE,
+    solveFor: 'depth',
+    inputs: { flow: 50, diameter: 1, slope: 0.001, n: 0.013 },
+  });
+  await user.sees('Flow exceeds capacity for this section');
+  assert.deepEqual([await user.value('depth'), await user.value('velocity')], ['', '']);
+});
+
+userTest('4: colour coding', async (user) => {
+  const strongestChannel = async (key) => {
+    const colour = await user
+      .find(`field-${key}`)
+      .evaluate((field) => getComputedStyle(field).backgroundColor);
+    const channels = colour.match(/\d+/g).map(Number);
+    return ['red', 'green', 'blue'][channels.indexOf(Math.max(...channels))];
+  };
+  await user.tap('structure-rectChannel');
+  await user.tap('solve-for-width');
+  assert.deepEqual([await user.role('width'), await strongestChannel('width')], ['result', 'green']);
+  assert.equal(await user.role('height'), 'optional');
+  for (const [key, value] of Object.entries({ flow: 10, depth: 1, slope: 0.01, n: 0.013 })) {
+    assert.deepEqual([await user.role(key), await strongestChannel(key)], ['required', 'blue']);
+    assert.ok(await user.find('key-calc').isDisabled());
+    await user.fill({ [key]: value });
+  }
+  assert.ok(await user.find('key-calc').isEnabled());
+  await user.fill({ n: 5 });
+  assert.deepEqual([await user.role('n'), await strongestChannel('n')], ['invalid', 'red']);
+  assert.ok(await user.find('key-calc').isDisabled());
+});
+
+userTest('6: uniform gutter spread is 9.35 ft, as its formula gives', async (user) => {
+  const inputs = { flow: 2, crossSlope: 0.02, roadSlope: 0.01, n: 0.016 };
+  await user.solve({ structureType: 'gutterUniform', solveFor: 'spread', inputs });
+  assertNear(await user.value('spread'), 9.35, 0.001);
+});
+
+userTest('7: 90° V-notch weir', async (user) => {
+  await user.solve({ structureType: 'weirVNotch', solveFor: 'flow', inputs: { angle: 90, head: 0.5 } });
+  assertNear(await user.value('flow'), 0.44, 0.03);
+});
+
+userTest('8: roughness picker', async (user) => {
+  await user.tap('structure-circularPipe');
+  await user.tap('open-roughness');
+  await user.find('roughness-search').fill('granite');
+  await user.sees('No material matches');
+  await user.find('roughness-search').fill(' CONCRETE ');
+  await user.page
+    .getByRole('button', { name: /^Concrete/ })
+    .first()
+    .click();
+  assert.equal(await user.value('n'), '0.013');
+});
+
+userTest('9, 10: save, reload, reopen, and swipe to delete', async (user) => {
+  const shown = () => Promise.all(['flow', 'depth', 'diameter', 'slope', 'n', 'velocity'].map(user.value));
+  await user.solve(HALF_FULL_PIPE);
+  const before = await shown();
+  await user.tap('open-save');
+  await user.find('save-name').fill('Outfall A');
+  await user.tap('save-confirm');
+  await user.find('save-name').waitFor({ state: 'detached' });
+
+  await user.page.reload();
+  await user.tap('open-saved');
+  assert.match(await user.find('saved-row').innerText(), /Outfall A\s+Flow Q = 11\.311 cfs\s+Circular pipe/);
+  await user.tap('saved-row');
+  await user.find('field-flow').waitFor();
+  assert.deepEqual(await shown(), before);
+
+  await user.back();
+  const { y } = await user.find('saved-row').boundingBox();
+  await user.page.mouse.move(300, y + 30);
+  await user.page.mouse.down();
+  await user.page.mouse.move(100, y + 30, { steps: 12 });
+  await user.page.mouse.up();
+  await user.tap('delete-confirm');
+  await user.sees('No saved calculations yet. Run one and tap Save.');
+});
+
+userTest(
+  '11: E-mail without mail gives the notice and a share sheet with the PDF',
+  async (user) => {
+    await user.solve(HALF_FULL_PIPE);
+    await user.tap('open-report');
+    await user.tap('report-email');
+    await user.sees('No mail account set up');
+    assert.equal(await user.page.evaluate(() => window.shared.slice(0, 5).text()), '%PDF-');
+  },
+  {
+    prepare: (page) =>
+      page.addInitScript(() => {
+        navigator.canShare = () => true;
+        navigator.share = async ({ files }) => {
+          [window.shared] = files;
+          throw new DOMException('The user closed the sheet', 'AbortError');
+        };
+      }),
+  },
+);
+
+userTest('11: with no share sheet the PDF downloads', async (user) => {
+  await user.solve(HALF_FULL_PIPE);
+  await user.tap('open-report');
+  const [download] = await Promise.all([user.page.waitForEvent('download'), user.tap('report-share')]);
+  assert.equal(download.suggestedFilename(), 'Circular-pipe-report.pdf');
+  assert.match(await readFile(await download.path(), 'latin1'), /^%PDF-/);
+});
+
+userTest('12: Info on the trapezoidal channel', async (user) => {
+  await user.tap('structure-trapChannel');
+  await user.tap('open-info');
+  for (const text of [
+    ...['Flow Q', 'Normal depth y', 'Bottom width b', 'Left side slope zL', 'Right side slope zR', 'Slope S'],
+    ...[
+      'Manning’s n',
+      'Q = (k/n)·A·R^(2/3)·S^(1/2)',
+      'US: k = 1.486',
+      'SI: k = 1',
+      'HEC-22',
+      'inlet control',
+    ],
+    'Unit key',
+  ]) {
+    await user.sees(text);
+  }
+});

@@ -1,0 +1,30 @@
+import { defineConfig, transformWithOxc } from 'vite';
+
+const extensions = ['.web.js', '.js', '.mjs', '.json'];
+
+// React Native keeps JSX in .js files, where Vite does not look for it.
+const jsxInJs = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' } }),
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  base: './',
+  plugins: [jsxInJs],
+  define: { global: 'globalThis', __DEV__: mode !== 'production' },
+  resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
+  optimizeDeps: {
+    entries: ['index.html'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
+  },
+  server: { host: '127.0.0.1' },
+  build: {
+    chunkSizeWarningLimit: 1100,
+    // The libraries' 'use client' lines and their probes for optional React Native exports are harmless here.
+    rolldownOptions: { checks: { moduleLevelDirective: false, importIsUndefined: false } },
+  },
+}));
