@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HydraulicCalculator</string>
+    <string name="app_name">Hydraulic Calculator</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="cover">#F47A2A</color>
+</resources>
