@@ -5,7 +5,11 @@ const asPlatform = (platform, testMatch) => ({
   displayName: platform,
   haste: { ...haste, defaultPlatform: platform },
   testMatch,
-  setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup', './tests/support/nativeLibraries.js'],
+  setupFiles: [
+    ...preset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    './tests/support/nativeLibraries.js',
+  ],
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect))',
