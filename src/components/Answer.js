@@ -1,41 +1,39 @@
-import styled, { useTheme } from 'styled-components/native';
+import { View } from 'react-native';
 import { size, space } from '../styles/tokens';
+import { themedStyles } from './themedStyles';
 import { Type } from './Type';
 
-const Panel = styled.View`
-  padding: ${space.s}px ${space.m}px;
-  background-color: ${({ theme }) => theme.roles.result.fill};
-  border-left-width: ${size.roleBar}px;
-  border-left-color: ${({ theme }) => theme.roles.result.ink};
-`;
-
-const Line = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  align-items: baseline;
-  column-gap: ${space.s}px;
-`;
-
-const grow = { flexGrow: 1 };
-const shrink = { flexShrink: 1 };
+const useStyles = themedStyles(({ roles: { result } }) => ({
+  panel: {
+    paddingVertical: space.s,
+    paddingHorizontal: space.m,
+    backgroundColor: result.fill,
+    borderLeftWidth: size.roleBar,
+    borderLeftColor: result.ink,
+  },
+  title: { color: result.ink },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
+  number: { flexShrink: 1 },
+  unit: { flexGrow: 1 },
+}));
 
 export function Answer({ title, text, unit, second, regime, testID }) {
-  const { ink } = useTheme().roles.result;
+  const styles = useStyles();
   return (
-    <Panel accessible>
-      <Type variant="strong" colour={ink}>
+    <View accessible style={styles.panel}>
+      <Type variant="strong" style={styles.title}>
         {title}
       </Type>
-      <Line>
-        <Type variant="answer" testID={testID} style={shrink} selectable>
+      <View style={styles.line}>
+        <Type variant="answer" testID={testID} style={styles.number} selectable>
           {text}
         </Type>
-        <Type variant="key" style={grow}>
+        <Type variant="key" style={styles.unit}>
           {unit}
         </Type>
         <Type soft>{second}</Type>
-      </Line>
+      </View>
       {regime ? <Type>{regime}</Type> : null}
-    </Panel>
+    </View>
   );
 }

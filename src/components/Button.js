@@ -1,29 +1,40 @@
 import { memo } from 'react';
-import styled, { useTheme } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { CONTROL_TEXT_SCALE, size, space } from '../styles/tokens';
 import { Icon } from './icons';
+import { themedStyles } from './themedStyles';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
 
-const TONES = {
-  main: (theme) => ({ fill: theme.cover, ink: theme.onCover }),
-  plain: (theme) => ({ fill: theme.raised, ink: theme.ink, edge: theme.outline }),
-  key: (theme) => ({ fill: theme.raised, ink: theme.ink }),
-  function: (theme) => ({ fill: theme.rule, ink: theme.ink }),
-  quiet: (theme) => ({ ink: theme.ink }),
-  onCover: (theme) => ({ ink: theme.onCover }),
-  danger: ({ roles, page }) => ({ fill: roles.invalid.ink, ink: page }),
-};
+const usePlates = themedStyles((theme) => ({
+  main: { backgroundColor: theme.cover },
+  plain: { backgroundColor: theme.raised, borderColor: theme.outline, borderWidth: 1 },
+  key: { backgroundColor: theme.raised },
+  function: { backgroundColor: theme.rule },
+  danger: { backgroundColor: theme.roles.invalid.ink },
+}));
 
-const Plate = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: ${space.xs}px;
-  padding: 0 ${space.s}px;
-  border-radius: ${size.radius}px;
-`;
+// The theme colour of the label, where it is not the usual ink.
+const INKS = { main: 'onCover', onCover: 'onCover', danger: 'page' };
 
+const styles = StyleSheet.create({
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    borderRadius: size.radius,
+  },
+  label: { textAlign: 'center', flexShrink: 1 },
+  evenShare: { flex: 1 },
+});
+
+/** For buttons in a row that share its width equally. */
+export const { evenShare } = styles;
+
+/** `tone` is one of the plates, or 'quiet' or 'onCover' for a button with none. */
 export const Button = memo(function Button({
   label,
   icon,
@@ -32,21 +43,15 @@ export const Button = memo(function Button({
   style,
   ...props
 }) {
-  const { fill, ink, edge } = TONES[tone](useTheme());
-  const paint = { backgroundColor: fill, borderColor: edge, borderWidth: edge ? 1 : 0 };
+  const ink = useTheme()[INKS[tone]];
   return (
-    <Plate aria-label={label} {...props} style={[paint, style]}>
+    <Touchable aria-label={label} {...props} style={[styles.plate, usePlates()[tone], style]}>
       {icon ? <Icon name={icon} colour={ink} size={label ? 20 : 24} /> : null}
       {label ? (
-        <Type variant={variant} colour={ink} maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={centred}>
+        <Type variant={variant} colour={ink} maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={styles.label}>
           {label}
         </Type>
       ) : null}
-    </Plate>
+    </Touchable>
   );
 });
-
-const centred = { textAlign: 'center', flexShrink: 1 };
-
-/** Buttons in a row that share its width equally. */
-export const evenShare = { flex: 1 };

@@ -1,25 +1,21 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { space } from '../styles/tokens';
-import { Column } from './layout';
+import { columnStyle } from './layout';
+import { themedStyles } from './themedStyles';
 
-const Tray = styled.View`
-  background-color: ${({ theme }) => theme.sunken};
-  border-top-width: 1px;
-  border-top-color: ${({ theme }) => theme.rule};
-  padding: ${space.xs}px ${space.xs}px 0;
-`;
-
-const Stack = styled(Column)`
-  gap: ${space.xs}px;
-`;
+const useStyles = themedStyles((theme) => ({
+  tray: { padding: space.xs, backgroundColor: theme.sunken, borderTopWidth: 1, borderTopColor: theme.rule },
+  stack: { ...columnStyle, gap: space.xs },
+}));
 
 /** Holds a screen's actions under the thumb, clear of the home bar. */
 export function Dock({ children }) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Tray style={{ paddingBottom: bottom + space.xs }}>
-      <Stack>{children}</Stack>
-    </Tray>
+    <View style={[styles.tray, { paddingBottom: bottom + space.xs }]}>
+      <View style={styles.stack}>{children}</View>
+    </View>
   );
 }

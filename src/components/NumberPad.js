@@ -1,83 +1,71 @@
 import { memo } from 'react';
-import styled from 'styled-components/native';
-import { size, space } from '../styles/tokens';
-import { Button } from './Button';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../styles/tokens';
+import { Key, KeyGap, KeyRow } from './Key';
 
-const KeyRow = styled.View`
-  flex-direction: row;
-  gap: ${space.xs}px;
-`;
-
-const keyStyle = { flex: 1, minHeight: size.key, paddingLeft: 0, paddingRight: 0 };
-
-const Gap = styled.View`
-  flex: 1;
-`;
-
-const Key = memo(function Key({ name, onKey, heldName, tone = 'function', ...props }) {
-  return (
-    <Button
-      testID={`key-${name}`}
-      tone={tone}
-      style={keyStyle}
-      onPress={() => onKey(name)}
-      onLongPress={heldName ? () => onKey(heldName) : undefined}
-      {...props}
-    />
-  );
+const styles = StyleSheet.create({
+  open: { gap: space.xs },
+  // Building sixteen keys would make the first tap on a field slow, so a closed pad is only hidden.
+  closed: { display: 'none' },
 });
+
+const Digits = memo(function Digits({ names, onKey }) {
+  return [...names].map((name) => (
+    <Key key={name} name={name} label={name} tone="key" variant="key" onKey={onKey} />
+  ));
+});
+
+function SpareKey({ isSigned, aliasName, aliasUnitLabel, isAliasOn, onKey }) {
+  if (isSigned) return <Key name="sign" label="±" aria-label="Change sign" onKey={onKey} />;
+  if (!aliasName) return <KeyGap />;
+  const label = `${aliasUnitLabel} of ${aliasName}`;
+  return <Key name="alias" label={label} variant="control" disabled={!isAliasOn} onKey={onKey} />;
+}
 
 /**
  * Stateless. It reports each key by name: a digit, 'point', 'sign', 'backspace', 'clear', 'unit', 'alias', 'next'
  * or 'calc'.
  */
-export const NumberPad = memo(function NumberPad({ onKey, isReady, ...pad }) {
-  const { unitLabel, isUnitOn, aliasName, aliasUnitLabel, isAliasOn, isSigned } = pad;
-  const digits = (...names) =>
-    names.map((name) => <Key key={name} name={name} label={name} tone="key" variant="key" onKey={onKey} />);
-
-  function spareKey() {
-    if (isSigned) return <Key name="sign" label="±" aria-label="Change sign" variant="key" onKey={onKey} />;
-    if (!aliasName) return <Gap />;
-    const label = `${aliasUnitLabel} of ${aliasName}`;
-    return <Key name="alias" label={label} variant="control" disabled={!isAliasOn} onKey={onKey} />;
-  }
-
+export const NumberPad = memo(function NumberPad({ isOpen, isReady, unitLabel, isUnitOn, onKey, ...spare }) {
   return (
-    <>
+    <View style={isOpen ? styles.open : styles.closed}>
       <KeyRow>
-        {digits('7', '8', '9')}
+        <Digits names="789" onKey={onKey} />
         <Key
           name="backspace"
+          heldName="clear"
           icon="backspace"
           aria-label="Backspace. Hold to clear"
-          heldName="clear"
           onKey={onKey}
         />
       </KeyRow>
       <KeyRow>
-        {digits('4', '5', '6')}
+        <Digits names="456" onKey={onKey} />
         <Key
           name="unit"
           label={unitLabel}
           aria-label={unitLabel ? `Read as ${unitLabel}` : 'No other unit'}
-          variant="title"
           disabled={!isUnitOn}
           onKey={onKey}
         />
       </KeyRow>
       <KeyRow>
-        {digits('1', '2', '3')}
-        <Key name="next" label="Next" variant="title" onKey={onKey} />
+        <Digits names="123" onKey={onKey} />
+        <Key name="next" label="Next" onKey={onKey} />
       </KeyRow>
       <KeyRow>
-        {digits('0')}
-        {spareKey()}
+        <Digits names="0" onKey={onKey} />
+        <SpareKey {...spare} onKey={onKey} />
         <Key name="point" label="." aria-label="Decimal point" tone="key" variant="key" onKey={onKey} />
-        <Key name="calc" label="Calc" tone="main" variant="title" disabled={!isReady} onKey={onKey} />
+        <Key
+          name="calc"
+          testID={isOpen ? 'key-calc' : undefined}
+          label="Calc"
+          tone="main"
+          disabled={!isReady}
+          onKey={onKey}
+        />
       </KeyRow>
-    </>
+    </View>
   );
 });
-
-export { KeyRow, keyStyle };

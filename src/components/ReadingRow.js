@@ -1,40 +1,43 @@
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 import { space } from '../styles/tokens';
 import { ruled } from './layout';
+import { themedStyles } from './themedStyles';
 import { Type } from './Type';
 
-const Line = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  align-items: baseline;
-  justify-content: flex-end;
-  column-gap: ${space.xs}px;
-  padding: ${space.xs}px ${space.l}px;
-  ${ruled};
-`;
-
-const grow = { flexGrow: 1 };
-const beforeValue = { paddingRight: space.xs };
-const unitColumn = { minWidth: 38 };
+const useStyles = themedStyles((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.l,
+    ...ruled({ theme }),
+  },
+  title: { flex: 1, minWidth: '30%' },
+  second: { flexShrink: 1, paddingRight: space.xs, textAlign: 'right' },
+  value: { maxWidth: '50%' },
+  unit: { minWidth: 38 },
+}));
 
 /** A name, its second reading, and its value. */
 export function ReadingRow({ title, text, unit, second, testID }) {
+  const styles = useStyles();
   return (
-    <Line accessible>
-      <Type style={grow}>{title}</Type>
+    <View accessible style={styles.row}>
+      <Type style={styles.title}>{title}</Type>
       {second ? (
-        <Type variant="small" soft style={beforeValue}>
+        <Type variant="small" soft style={styles.second}>
           {second}
         </Type>
       ) : null}
-      <Type variant="strong" testID={testID}>
+      <Type variant="strong" testID={testID} style={styles.value}>
         {text}
       </Type>
       {unit === undefined ? null : (
-        <Type variant="unit" soft style={unitColumn}>
+        <Type variant="unit" soft style={styles.unit}>
           {unit}
         </Type>
       )}
-    </Line>
+    </View>
   );
 }

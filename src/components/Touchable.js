@@ -1,24 +1,10 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { DISABLED_OPACITY, PRESSED_OPACITY, size } from '../styles/tokens';
+import { Pressable } from 'react-native';
+import { touchStyles } from '../styles/touch';
 
-const styles = StyleSheet.create({
-  target: { minWidth: size.touch, minHeight: size.touch },
-  pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
-});
-
-/** Whatever can be tapped: large enough for a thumb, and dimmed while pressed. */
+/** Whatever can be tapped: large enough for a thumb, and dimmed while pressed. `isKey` matters only in a browser. */
 export function Touchable({ style, ...props }) {
+  const resting = [touchStyles.target, style, props.disabled && touchStyles.disabled];
   return (
-    <Pressable
-      role="button"
-      {...props}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
-    />
+    <Pressable role="button" {...props} style={({ pressed }) => [resting, pressed && touchStyles.pressed]} />
   );
 }

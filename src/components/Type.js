@@ -1,12 +1,16 @@
-import { StyleSheet, Text } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { Text } from 'react-native';
 import { type } from '../styles/tokens';
+import { themedStyles } from './themedStyles';
 
-const variants = StyleSheet.create(type);
+const useStyles = themedStyles((theme) => ({
+  ...type,
+  ink: { color: theme.ink },
+  softInk: { color: theme.softInk },
+}));
 
 /** All of the app's text. `colour` is a theme colour, and `soft` the quieter ink. */
 export function Type({ variant = 'body', soft, colour, style, ...props }) {
-  const theme = useTheme();
-  const color = colour ?? (soft ? theme.softInk : theme.ink);
-  return <Text {...props} style={[variants[variant], { color }, style]} />;
+  const styles = useStyles();
+  const ink = colour ? { color: colour } : styles[soft ? 'softInk' : 'ink'];
+  return <Text {...props} style={[styles[variant], ink, style]} />;
 }

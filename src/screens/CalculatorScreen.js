@@ -33,7 +33,7 @@ const CalculatorDock = memo(function CalculatorDock({ isActive, onOpen }) {
   return (
     <Dock>
       <ActionBar {...{ isPadOpen, isReady, canSave, canReport, onKey, onOpen }} />
-      {isPadOpen ? <NumberPad {...pad} isReady={isReady} onKey={onKey} /> : null}
+      <NumberPad {...pad} isOpen={isPadOpen} isReady={isReady} onKey={onKey} />
     </Dock>
   );
 });

@@ -54,6 +54,7 @@ export function SavedScreen({ navigation }) {
       <FlatList
         data={records}
         extraData={decimals}
+        initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={useListStyle()}
         ListHeaderComponent={fault ? <Notice role="alert" {...SAVED_FAULTS[fault]} /> : null}

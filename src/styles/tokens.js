@@ -2,9 +2,6 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 
 export const size = { touch: 44, row: 52, key: 48, radius: 4, roleBar: 4, content: 560 };
 
-export const PRESSED_OPACITY = 0.55;
-export const DISABLED_OPACITY = 0.4;
-
 // Each weight is a family of its own, named as its file is, so that both phones and the browser find it.
 export const font = { regular: 'IBMPlexSans-Regular', strong: 'IBMPlexSans-SemiBold' };
 

@@ -25,3 +25,7 @@ button {
   user-select: none;
   -webkit-user-select: none;
 }
+
+:is([role='button'], [role='radio']):active:not([aria-disabled='true']) {
+  opacity: 0.55;
+}

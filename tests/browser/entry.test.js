@@ -109,6 +109,31 @@ userTest('entries stay until Clear, which can be undone', async (user) => {
   assert.equal(await user.value('flow'), '11.311');
 });
 
+userTest(
+  'each touch is one key, even when two thumbs overlap or one slides off',
+  async (user) => {
+    await user.tap('structure-circularPipe');
+    const devtools = await user.page.context().newCDPSession(user.page);
+    const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const thumbOn = async (id) => {
+      const { x, y } = await user.find(`key-${id}`).boundingBox();
+      return { id, x: x + 20, y: y + 20 };
+    };
+    const [one, three] = [await thumbOn(1), await thumbOn(3)];
+    await user.find('key-7').tap();
+    await touch('touchStart', one);
+    await touch('touchStart', one, three);
+    await touch('touchEnd', one);
+    await touch('touchEnd');
+    await touch('touchStart', one);
+    await touch('touchMove', { ...one, y: one.y - 150 });
+    await touch('touchEnd');
+    await user.find('key-5').tap();
+    assert.equal(await user.value('depth'), '7135');
+  },
+  { hasTouch: true },
+);
+
 userTest('a keyboard works the pad, and only the pad', async (user) => {
   await user.tap('structure-circularPipe');
   await user.tap('solve-for-depth');
