@@ -26,6 +26,7 @@ button {
   -webkit-user-select: none;
 }
 
+/* A shade and not opacity, which would have the browser rebuild its layers for every key. */
 :is([role='button'], [role='radio']):active:not([aria-disabled='true']) {
-  opacity: 0.55;
+  box-shadow: inset 0 0 0 100px rgba(128, 128, 128, 0.3);
 }
