@@ -19,6 +19,7 @@ export default defineConfig(({ mode }) => ({
   resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
   optimizeDeps: {
     entries: ['index.html'],
+    include: ['react/jsx-runtime'],
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
   },
   server: { host: '127.0.0.1' },

@@ -1,7 +1,7 @@
 // The specification's twelve acceptance checks, on the pad.
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { assertNear, HALF_FULL_PIPE, userTest } from '../support/browserTest.js';
+import { assertNear, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
 
 const waterHeight = (user) =>
   user.page.evaluate(() => {
@@ -97,10 +97,7 @@ userTest('9, 10: save, reload, reopen, and swipe to delete', async (user) => {
   const shown = () => Promise.all(['flow', 'depth', 'diameter', 'slope', 'n', 'velocity'].map(user.value));
   await user.solve(HALF_FULL_PIPE);
   const before = await shown();
-  await user.tap('open-save');
-  await user.find('save-name').fill('Outfall A');
-  await user.tap('save-confirm');
-  await user.find('save-name').waitFor({ state: 'detached' });
+  await saveAs(user, 'Outfall A');
 
   await user.page.reload();
   await user.tap('open-saved');

@@ -39,3 +39,11 @@ export const inView = (user, id) =>
     const box = (name) => document.querySelector(`[data-testid="${name}"]`).getBoundingClientRect();
     return box(testId).top >= box('solve-for-flow').bottom && box(testId).bottom <= box('open-info').top;
   }, id);
+
+export async function saveAs(user, name, notes = '') {
+  await user.tap('open-save');
+  await user.find('save-name').fill(name);
+  await user.find('save-notes').fill(notes);
+  await user.tap('save-confirm');
+  await user.find('save-name').waitFor({ state: 'detached' });
+}

@@ -4,8 +4,8 @@ import { markup } from './markup';
 
 const FONT = 'Helvetica, Roboto, Arial, sans-serif';
 
-// Android's printer adds no margins, so the body carries them. Sizes leave room for iOS, which prints CSS
-// pixels a little larger.
+// Android's printer adds no margins, so the body carries them. Sizes leave room for a printer that
+// scales the page up by a tenth.
 const STYLE = markup`
 @page { margin: 0; }
 body { margin: 0; padding: 30px 44px 0; font: 10.5px/1.35 ${FONT}; color: ${colours.ink}; overflow-wrap: anywhere; }
