@@ -27,7 +27,8 @@ export function useDeviceKeys({ isActive, isPadOpen, unitLabel, onKey }) {
     function onKeyDown(event) {
       if (event.ctrlKey || event.metaKey || event.altKey) return;
       const key = padKeyFor(event, unitLabel);
-      const isIdleEnter = key === 'enter' && event.target === document.body;
+      // Enter has no other use on the page itself, or on a choice that is already made.
+      const isIdleEnter = key === 'enter' && event.target.matches('body, [aria-checked=true]');
       if (!key || !(isPadOpen || isIdleEnter)) return;
       // The button that was last clicked still has the browser's focus, and must not take the key as well.
       event.preventDefault();

@@ -24,7 +24,7 @@ export function App() {
       <ThemeProvider theme={theme}>
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.page }}>
           <SafeAreaProvider>
-            <StatusBar barStyle="dark-content" backgroundColor={theme.cover} />
+            <StatusBar barStyle="dark-content" />
             <Navigator />
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -15,10 +15,6 @@ const DRAWN_NOTCH = 1.3;
 const crestFlow = (coefficient, values, exponent = CREST_EXPONENT) =>
   coefficient * values.length * values.head ** exponent;
 
-const crestLength = length('length', 'Crest length', 'L', 'The length of the crest, across the flow.', {
-  shortLabel: 'Length',
-});
-
 const headAbove = (place) =>
   length(
     'head',
@@ -26,6 +22,14 @@ const headAbove = (place) =>
     'H',
     `The height of the upstream water surface above the ${place}, read at least four heads upstream, clear of the drawdown.`,
   );
+
+const crestVariables = [
+  flow,
+  length('length', 'Crest length', 'L', 'The length of the crest, across the flow.', {
+    shortLabel: 'Length',
+  }),
+  headAbove('crest'),
+];
 
 const FREE_FALL = 'Steady flow that falls free of the crest: no tailwater over it, and a slow approach.';
 const SHARP_CREST = 'A sharp, thin-plate crest with air under the falling sheet.';
@@ -60,9 +64,7 @@ export const weirRect = {
   subtype: 'Rectangular',
   qualifier: 'Full width (suppressed)',
   variables: [
-    flow,
-    crestLength,
-    headAbove('crest'),
+    ...crestVariables,
     weirCoefficient(
       'coefficient',
       'Coefficient',
@@ -136,7 +138,7 @@ export const weirCipolletti = {
   type: 'weirCipolletti',
   name: 'Cipolletti weir',
   subtype: 'Cipolletti',
-  variables: [flow, crestLength, headAbove('crest')],
+  variables: crestVariables,
   flow: (values, constants) => crestFlow(constants.cipolletti, values),
   formulas: ['Q = C·L·H^1.5', 'A = (L + H/4)·H;  P = L + H·√17/2;  T = L + H/2', 'R = A/P;  V = Q/A'],
   constants: ['cipolletti'],
@@ -166,9 +168,7 @@ export const weirGeneric = {
   subtype: 'Generic',
   isNominal: true,
   variables: [
-    flow,
-    crestLength,
-    headAbove('crest'),
+    ...crestVariables,
     weirCoefficient(
       'coefficient',
       'Coefficient',
