@@ -3,6 +3,9 @@ import { size, space } from '../styles/tokens';
 import { themedStyles } from './themedStyles';
 import { Type } from './Type';
 
+// A longer number would break across two lines on a small phone, and be misread.
+const LONGEST_LARGE = 13;
+
 const useStyles = themedStyles(({ roles: { result } }) => ({
   panel: {
     paddingVertical: space.s,
@@ -25,7 +28,12 @@ export function Answer({ title, text, unit, second, regime, testID }) {
         {title}
       </Type>
       <View style={styles.line}>
-        <Type variant="answer" testID={testID} style={styles.number} selectable>
+        <Type
+          variant={text.length > LONGEST_LARGE ? 'longAnswer' : 'answer'}
+          testID={testID}
+          style={styles.number}
+          selectable
+        >
           {text}
         </Type>
         <Type variant="key" style={styles.unit}>

@@ -77,7 +77,7 @@ export function CalculatorScreen({ navigation }) {
         />
       </Header>
       <SolveForSelector structure={structure} solveFor={solveFor} onChoose={chooseUnknown} />
-      <CalculatorSheet onPickMaterial={pickMaterial} />
+      <CalculatorSheet isOnTop={isFocused} onPickMaterial={pickMaterial} />
       <CalculatorDock isActive={isSaving ? false : isFocused} onOpen={open} />
       {isSaving ? <CalculatorSave onClose={() => setIsSaving(false)} /> : null}
     </Page>

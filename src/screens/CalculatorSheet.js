@@ -7,11 +7,12 @@ import { RevealingScroll } from '../components/RevealingScroll';
 import { selectCalculation, selectCanUndoClear, selectFields } from '../store/calculatorSelectors';
 import { calculatorEvents as events } from '../store/calculatorSlice';
 import { selectDecimals } from '../store/settingsSlice';
+import { space } from '../styles/tokens';
 
-const atRight = { alignSelf: 'flex-end', paddingLeft: 16, paddingRight: 16 };
+const atRight = { alignSelf: 'flex-end', paddingHorizontal: space.l };
 
 /** The part of the Calculator that scrolls: the fields, then the result and its drawing. */
-export const CalculatorSheet = memo(function CalculatorSheet({ onPickMaterial }) {
+export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMaterial }) {
   const dispatch = useDispatch();
   const calculation = useSelector(selectCalculation);
   const fields = useSelector(selectFields);
@@ -29,8 +30,11 @@ export const CalculatorSheet = memo(function CalculatorSheet({ onPickMaterial })
   const { structureType, inputs, result } = calculation;
   const focused = fields.find((field) => field.isFocused);
   const inView = focused
-    ? // A message above or in the field moves or grows it.
-      { targetRef: focusedRef, cause: [focused.key, ...fields.map(({ message }) => message)].join() }
+    ? // Nobody types blind: a key brings the field back, as does a message that moves it or a return to this screen.
+      {
+        targetRef: focusedRef,
+        cause: [focused.key, focused.text, isOnTop, ...fields.map(({ message }) => message)].join(),
+      }
     : { targetRef: result ? outcomeRef : undefined, cause: result };
 
   return (

@@ -9,6 +9,7 @@ const style = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lin
 
 export const type = {
   answer: style(font.strong, 40, 48),
+  longAnswer: style(font.strong, 24, 32),
   key: style(font.regular, 22, 28),
   value: style(font.strong, 20, 26),
   title: style(font.strong, 18, 24),

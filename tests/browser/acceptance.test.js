@@ -3,18 +3,24 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { assertNear, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
 
-const waterHeight = (user) =>
-  user.page.evaluate(() => {
-    const height = (part) => document.querySelector(`[data-testid="drawn-${part}"]`).getBBox().height;
-    return height('water') / height('wall');
+/** Solves the pipe, and gives each depth that its water was drawn at on the way to half full. */
+async function risingWater(user) {
+  await user.page.evaluate(() => {
+    const heightOf = (part) => document.querySelector(`[data-testid="drawn-${part}"]`)?.getBBox().height;
+    window.fills = new Set();
+    new MutationObserver(
+      () => heightOf('water') && window.fills.add(heightOf('water') / heightOf('wall')),
+    ).observe(document, { subtree: true, childList: true, attributes: true });
   });
+  await user.solve(HALF_FULL_PIPE);
+  await user.page.waitForFunction(() => Math.abs([...window.fills].at(-1) - 0.5) < 1e-4);
+  return user.page.evaluate(() => [...window.fills]);
+}
 
 userTest('1, 2, 5: pipe flow, its water, the unit switch and its diameter', async (user) => {
-  await user.solve(HALF_FULL_PIPE);
+  const fills = await risingWater(user);
+  assert.ok(fills.length > 1 && fills.every((fill) => fill < 0.5001));
   assertNear(await user.value('flow'), 11.3, 0.01);
-  assert.ok((await waterHeight(user)) < 0.499, 'the water starts low');
-  await user.page.waitForTimeout(1500);
-  assertNear(await waterHeight(user), 0.5, 0.001);
 
   await user.tap('units-SI');
   assert.deepEqual([await user.value('flow'), await user.value('diameter')], ['0.320', '0.610']);
@@ -30,8 +36,7 @@ userTest('1, 2, 5: pipe flow, its water, the unit switch and its diameter', asyn
 userTest(
   '1: under reduced motion the water stands at once',
   async (user) => {
-    await user.solve(HALF_FULL_PIPE);
-    assertNear(await waterHeight(user), 0.5, 0.001);
+    assert.equal((await risingWater(user)).length, 1);
   },
   { reducedMotion: 'reduce' },
 );
@@ -96,6 +101,7 @@ userTest('8: roughness picker', async (user) => {
 userTest('9, 10: save, reload, reopen, and swipe to delete', async (user) => {
   const shown = () => Promise.all(['flow', 'depth', 'diameter', 'slope', 'n', 'velocity'].map(user.value));
   await user.solve(HALF_FULL_PIPE);
+  await user.find('value-velocity').waitFor();
   const before = await shown();
   await saveAs(user, 'Outfall A');
 

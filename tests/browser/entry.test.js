@@ -34,7 +34,7 @@ userTest('check a ditch', async (user) => {
   await user.tap('solve-for-depth');
   await press(user, '20 next 2 next 4 next 3 next 2 unit .035 calc');
   assert.equal(await user.value('depth'), '0.933');
-  assertNear(await user.value('froude'), 0.95, 0.006);
+  assertNear(await user.find('value-froude').innerText(), 0.95, 0.006);
   await user.sees('Subcritical flow');
 });
 

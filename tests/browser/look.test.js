@@ -72,6 +72,19 @@ userTest(
 );
 
 userTest(
+  'on a small phone the next empty field is in view after picking a material',
+  async (user) => {
+    await user.tap('structure-gutterComposite');
+    await user.tap('open-roughness');
+    await user.tap('material-pvc');
+    assert.equal(await user.focusedKey(), 'crossSlope');
+    await user.find('field-crossSlope').waitFor();
+    await inView(user, 'field-crossSlope');
+  },
+  { viewport: SMALL_PHONE },
+);
+
+userTest(
   'on a small phone five unknowns each fit on one line',
   async (user) => {
     await user.tap('structure-rectChannel');

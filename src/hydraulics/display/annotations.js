@@ -64,15 +64,17 @@ export function dimensionMarks(dimensions, place, surround, name) {
   };
 }
 
+const AT_LEFT = { x: INSET, anchor: 'start' };
+const AT_RIGHT = { x: CANVAS.width - INSET, anchor: 'end' };
 const CORNERS = {
-  topLeft: { x: INSET, anchor: 'start', y: 16, step: LINE_HEIGHT },
-  topRight: { x: CANVAS.width - INSET, anchor: 'end', y: 16, step: LINE_HEIGHT },
-  bottomRight: { x: CANVAS.width - INSET, anchor: 'end', y: CANVAS.height - INSET, step: -LINE_HEIGHT },
+  topLeft: { ...AT_LEFT, y: LINE_HEIGHT },
+  topRight: { ...AT_RIGHT, y: LINE_HEIGHT },
+  bottomLeft: { ...AT_LEFT, y: CANVAS.height - INSET },
+  bottomRight: { ...AT_RIGHT, y: CANVAS.height - INSET },
 };
 
 /** Slopes, angles and areas have no line to measure, so they are named in the corners. */
 export const layOutCallouts = (callouts, name) =>
-  Object.entries(callouts).flatMap(([corner, keys]) => {
-    const { x, y, anchor, step } = CORNERS[corner];
-    return keys.map((key, line) => ({ text: oneLine(name(key)), x, y: y + line * step, anchor }));
-  });
+  Object.entries(callouts)
+    .filter(([, key]) => key)
+    .map(([corner, key]) => ({ text: oneLine(name(key)), ...CORNERS[corner] }));

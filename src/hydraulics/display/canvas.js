@@ -12,7 +12,7 @@ function roundFactor(limit) {
 }
 
 /** Scales an outline into the canvas. An open section too flat to read is stretched upward by a round factor. */
-export function fitToCanvas({ bed, height, poolLevel = 0, isClosed, dimensions }) {
+export function fitToCanvas({ bed, height, poolLevel = 0, isClosed, dimensions, callouts }) {
   const xs = bed(height).map(([x]) => x);
   const least = Math.min(...xs);
   const width = Math.max(...xs) - least;
@@ -20,7 +20,9 @@ export function fitToCanvas({ bed, height, poolLevel = 0, isClosed, dimensions }
 
   const roomAcross = CANVAS.width - MARGIN.side - (dimensions.right || isClosed ? MARGIN.side : MARGIN.bare);
   const roomUp = CANVAS.height - MARGIN.top - MARGIN.bottom;
-  const scale = Math.min(roomAcross / width, roomUp / tall);
+  // A dimension and a callout below the section need two lines.
+  const mostUp = callouts?.bottomLeft ? EXAGGERATED_HEIGHT : roomUp;
+  const scale = Math.min(roomAcross / width, mostUp / tall);
   const isFlat = !isClosed && tall * scale < LEAST_HEIGHT;
   const exaggeration = isFlat ? roundFactor(EXAGGERATED_HEIGHT / (tall * scale)) : 1;
 

@@ -10,7 +10,7 @@ import { resultReader, solvedValues } from './summary.js';
 //   height, depth of the section and of its water
 //   isClosed, isPlate, poolLevel   a pipe or an opening; a weir plate; the water level behind an opening
 //   dimensions    { left, right, top, bottom }, each [key, from, to]
-//   callouts      { topLeft, topRight, bottomRight }, each a list of keys
+//   callouts      { topLeft, topRight, bottomLeft, bottomRight }, each a key
 
 const GROUND = 7;
 const PLATE = 16;

@@ -38,7 +38,7 @@ const channel = {
         right: height && ['height', 0, height],
         bottom: width && ['width', 0, width],
       },
-      callouts: leftSlope === undefined ? {} : { topLeft: ['leftSlope'], topRight: ['rightSlope'] },
+      callouts: leftSlope === undefined ? {} : { topLeft: 'leftSlope', topRight: 'rightSlope' },
     };
   },
 };

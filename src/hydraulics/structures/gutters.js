@@ -73,7 +73,7 @@ const road = {
         top: ['spread', 0, spread],
         bottom: gutterWidth && ['gutterWidth', 0, gutterWidth],
       },
-      callouts: { bottomRight: gutterWidth ? ['crossSlope', 'gutterSlope'] : ['crossSlope'] },
+      callouts: { bottomLeft: gutterWidth && 'gutterSlope', bottomRight: 'crossSlope' },
     };
   },
 };

@@ -116,7 +116,7 @@ export const orificeGeneric = {
   sketch: { area: 0.3, head: 0.9 },
   outline(values) {
     const side = Math.sqrt(values.area);
-    return { ...openingOutline(trapezoid(side, 0, 0), side, values), callouts: { bottomRight: ['area'] } };
+    return { ...openingOutline(trapezoid(side, 0, 0), side, values), callouts: { bottomRight: 'area' } };
   },
   icon: { wall: WALL_ICON + IRREGULAR_ICON, water: POOL_ICON + IRREGULAR_ICON },
 };

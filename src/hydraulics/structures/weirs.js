@@ -51,7 +51,7 @@ const weir = (notchOf) => ({
     depth: values.head,
     isPlate: true,
     dimensions: { left: ['head', 0, values.head], top: values.length && ['length', 0, values.length] },
-    callouts: values.angle ? { topRight: ['angle'] } : {},
+    callouts: { topRight: values.angle && 'angle' },
   }),
 });
 
