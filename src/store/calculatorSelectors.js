@@ -16,7 +16,7 @@ import { furthestReach, justTyped, numberIn } from './numberEntry';
 import { selectDecimals } from './settingsSlice';
 
 export const selectCalculation = ({ calculator }) => calculator.calculations[calculator.place];
-export const selectFocusKey = (state) => state.calculator.focusKey;
+const selectFocusKey = (state) => state.calculator.focusKey;
 export const selectCanUndoClear = (state) => state.calculator.beforeClear !== null;
 const selectEntry = (state) => state.calculator.entry;
 
