@@ -6,8 +6,8 @@ import { variableOf } from './variables.js';
 //   { power }           flow goes as x^power, so x = (Q / Q at x = 1)^(1/power)
 //   { inverse }         a closed form of another kind: (flow, flowAt) => x
 //   { }                 bisection, as flow rises with x
-// `lowest` and `highest` narrow the variable's range. `vary` names another variable to solve for, from which
-// `finish` gives the unknown.
+// `lowest` and `highest` narrow the variable's range, and `limitKey` names the input that they come from. `vary`
+// names another variable to solve for, from which `finish` gives the unknown.
 
 // Flow moves with at most the 8/3 power of a bisected value, so this is that value's tolerance seen in flow.
 const FLOW_TOLERANCE = 3 * TOLERANCE;
@@ -23,7 +23,7 @@ function onLimit(value, low, high) {
 function closedForm(value, flowAt, low, high) {
   if (Number.isNaN(value)) return { value };
   if (exceeds(value, high)) return tooMuch(flowAt(high));
-  if (value === 0 || exceeds(low, value)) return tooLittle(flowAt(low || BRACKET_FLOOR));
+  if (exceeds(low, value)) return tooLittle(flowAt(low));
   return { value: onLimit(value, low, high) };
 }
 
@@ -36,15 +36,21 @@ function byBisection(flow, flowAt, low, high) {
   return { value: Number.isNaN(value) ? value : onLimit(value, low, high) };
 }
 
+/** An unknown's method, with the `key` that it varies and the range that it may take. */
+export function searchFor(structure, solveFor, values) {
+  const method = structure.unknowns[solveFor](values);
+  const key = method.vary ?? solveFor;
+  const { min, max } = variableOf(structure, key);
+  const { lowest = min, highest = max } = method;
+  return { method, key, lowest, highest };
+}
+
 /**
  * Fills the unknown into `values`. Gives { value }, NaN when it did not converge, or else
  * { limitSide, limit }: the most or the least flow that has a solution.
  */
 export function findUnknown(structure, solveFor, values, constants) {
-  const method = structure.unknowns[solveFor](values);
-  const key = method.vary ?? solveFor;
-  const { min, max } = variableOf(structure, key);
-  const { lowest = min, highest = max } = method;
+  const { method, key, lowest, highest } = searchFor(structure, solveFor, values);
   const flowAt = (value) => {
     values[key] = value;
     return structure.flow(values, constants);
@@ -52,9 +58,15 @@ export function findUnknown(structure, solveFor, values, constants) {
 
   let found;
   if (key === 'flow') {
-    found = closedForm(structure.flow(values, constants), (flow) => flow, lowest, highest);
+    const flow = structure.flow(values, constants);
+    found = flow === 0 ? tooLittle(BRACKET_FLOOR) : closedForm(flow, (limit) => limit, lowest, highest);
   } else if (method.power) {
-    found = closedForm((values.flow / flowAt(1)) ** (1 / method.power), flowAt, lowest, highest);
+    found = closedForm(
+      (values.flow / flowAt(1)) ** (1 / method.power),
+      flowAt,
+      lowest || BRACKET_FLOOR,
+      highest,
+    );
   } else if (method.inverse) {
     found = closedForm(method.inverse(values.flow, flowAt), flowAt, lowest, highest);
   } else {
@@ -68,6 +80,6 @@ export function findUnknown(structure, solveFor, values, constants) {
   return found;
 }
 
-export const direct = () => ({});
-export const bisected = () => ({});
+/** For flow itself, and for an unknown that is bisected over its whole range. */
+export const fromFormula = () => ({});
 export const power = (exponent) => () => ({ power: exponent });

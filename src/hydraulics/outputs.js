@@ -12,14 +12,6 @@ const highlight = { isHighlight: true };
 
 /** Everything that a structure may give beside its unknown, in the order shown. */
 const OUTPUTS = [
-  output(
-    'standardDiameter',
-    'Next standard size',
-    '',
-    'pipeSize',
-    'The smallest standard pipe that is at least the solved diameter, from the list of the units in use at Calc.',
-    highlight,
-  ),
   output('depthRatio', 'Percent full', '', 'percent', 'Depth as a share of the pipe’s height.', highlight),
   output(
     'fullFlow',
@@ -27,6 +19,14 @@ const OUTPUTS = [
     'Qf',
     'flow',
     'What the pipe carries flowing just full.',
+    highlight,
+  ),
+  output(
+    'standardDiameter',
+    'Next standard size',
+    '',
+    'pipeSize',
+    'The smallest standard pipe that is at least the solved diameter, from the list of the units in use at Calc.',
     highlight,
   ),
   output('depth', 'Depth', 'y', 'length', 'The depth of water at its deepest point.'),

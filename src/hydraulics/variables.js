@@ -6,6 +6,7 @@
 //   notFor       the one unknown for which it is not asked
 //   replaces     its alternative: entering one clears the other, and given both, the earlier one is used
 // `shortLabel` names it in the selector and the drawing. `restatedAs` and `alias` add to its second reading.
+// `slip` names the mistake that would make it valid but absurd: see display/slips.js.
 
 export const MAX_LENGTH = 1e4;
 

@@ -57,13 +57,73 @@ describe('results in words', () => {
   const inSI = (calculation) => ({ ...calculation, unitSystem: 'SI' });
 
   test('a failure’s limit follows the units on screen', () => {
-    // 1.0757 × 22.6224 cfs.
+    // 1.0757 × 22.6224 cfs, at 0.938 × 2 ft.
     const tooMuch = pipe('depth', { diameter: 2, flow: 50 });
-    expect(describeFailure(tooMuch, 2).detail).toBe('The most it can carry is 24.33 cfs.');
-    expect(describeFailure(inSI(tooMuch), 3).detail).toBe('The most it can carry is 0.689 m³/s.');
+    expect(describeFailure(tooMuch, 2).detail).toBe(
+      'The most it can carry is 24.33 cfs, with the normal depth at 1.87 ft.',
+    );
+    expect(describeFailure(inSI(tooMuch), 3).detail).toBe(
+      'The most it can carry is 0.689 m³/s, with the normal depth at 0.571 m.',
+    );
   });
 
-  test('so does a note', () => {
+  const bed = { slope: 0.01, n: 0.02 };
+  test.each([
+    ['circularPipe', 'slope', { ...bed, flow: 900, depth: 1, diameter: 2 }, 'the slope at 100 %'],
+    [
+      'circularPipe',
+      'diameter',
+      { ...bed, flow: 1, depth: 2 },
+      'the diameter equal to the normal depth entered',
+    ],
+    ['rectChannel', 'depth', { ...bed, flow: 500, width: 2, height: 1 }, 'equal to the wall height entered'],
+    [
+      'trapChannel',
+      'width',
+      { ...bed, flow: 1, depth: 2, leftSlope: 3, rightSlope: 3 },
+      'almost no bottom width',
+    ],
+    ['weirVNotch', 'angle', { flow: 50, head: 1 }, 'the notch angle at 120 deg'],
+    ['weirVNotch', 'angle', { flow: 0.01, head: 1 }, 'the notch angle at 20 deg'],
+  ])('a failure of %s for %s names the limit that was reached', (structureType, solveFor, inputs, words) => {
+    expect(describeFailure(solvedCalculation({ structureType, solveFor, inputs }), 3).detail).toContain(
+      words,
+    );
+  });
+
+  test.each([
+    [{ flow: 12 }, 'Sized to run full'],
+    [{ flow: 12, depthRatio: 0.8 }, 'Sized to run 80% full'],
+    [{ flow: 12, depth: 1 }, 'Sized for the 1.000 ft depth entered'],
+    [{ flow: 9000 }, 'Sized to run full. No standard size is this large'],
+  ])('a pipe sized from %j says so', (inputs, basis) => {
+    expect(describeResult(pipe('diameter', inputs), 3).basis).toBe(basis);
+  });
+
+  test('a sized pipe’s full flow names the diameter that it is for', () => {
+    const { highlights } = describeResult(pipe('diameter', { flow: 12, slope: 0.005 }), 3);
+    expect(highlights[0]).toMatchObject({ key: 'fullFlow', text: '12.000', second: 'at 21.5 in' });
+  });
+
+  test('a steep slope is called a slip only when it was typed', () => {
+    const note = (...request) => describeResult(pipe(...request), 3).notes[0];
+    expect(note('flow', { depth: 1, diameter: 2, slope: 0.5 })).toContain('a grade of 0.5% would be 0.005');
+    // (80 / 11.311)² × 1%.
+    expect(note('slope', { depth: 1, diameter: 2, flow: 80 })).toBe(
+      'This flow needs a slope of 50.0%, which is very steep.',
+    );
+  });
+
+  test('a valid input that is surely a slip is pointed out', () => {
+    expect(describeResult(pipe('diameter', { flow: 12, depthRatio: 0.008 }), 3).notes).toEqual([
+      'This is only 0.8% full: for 80%, type 80.',
+    ]);
+    const inputs = { crossSlope: 1, roadSlope: 0.01, spread: 5, n: 0.016 };
+    const gutter = solvedCalculation({ structureType: 'gutterUniform', solveFor: 'flow', inputs });
+    expect(describeResult(gutter, 3).notes[0]).toContain('The cross slope is 100%');
+  });
+
+  test('a note follows the units on screen', () => {
     const shallow = solvedCalculation({
       structureType: 'weirRect',
       solveFor: 'flow',
@@ -75,16 +135,18 @@ describe('results in words', () => {
 
   test('a standard size says which list it is from, and when the one below is a near miss', () => {
     const barelyOver = pipe('diameter', { flow: 22.63 });
-    expect(describeResult(barelyOver, 3).highlights[0]).toMatchObject({
+    expect(describeResult(barelyOver, 3).highlights.at(-1)).toMatchObject({
       text: '27',
       second: '24 in is just short',
     });
-    expect(describeResult(inSI(barelyOver), 3).highlights[0].title).toBe('Next standard size (US list)');
+    expect(describeResult(inSI(barelyOver), 3).highlights.at(-1).title).toBe('Next standard size (US list)');
   });
 
   test.each([
     [{ depth: 1 }, 'Supercritical flow'],
     [{ depth: 1, slope: 0.001 }, 'Subcritical flow'],
+    // Fr = 1.432 at 1%, and goes as the root of the slope.
+    [{ depth: 1, slope: 0.0045 }, 'Subcritical flow, near critical'],
     [{ depth: 2 }, 'Flowing full'],
   ])('%j is %s', (inputs, regime) => {
     expect(describeResult(pipe('flow', { diameter: 2, ...inputs }), 3).regime).toBe(regime);
@@ -129,6 +191,15 @@ describe('drawings', () => {
     );
   });
 
+  test('a saved result with a vanishing head still has a drawing', () => {
+    const weir = solvedCalculation(example('weirGeneric', 'head'));
+    const { waterAt, inFront } = drawResult(
+      { ...weir, result: { ...weir.result, outputs: { head: 1e-320 } } },
+      3,
+    );
+    expect(JSON.stringify([waterAt(1), inFront])).not.toMatch(/NaN|Infinity/);
+  });
+
   test('a sketch names its dimensions and holds no number', () => {
     expect(drawSketch('orificeCircular').labels.map(({ text }) => text)).toEqual(['Head H', 'Diameter D']);
   });
@@ -141,6 +212,11 @@ describe('materials', () => {
     expect(found('')).toHaveLength(60);
     expect(found('')[0]).toMatchObject({ name: 'Concrete pipe or culvert', nTypical: 0.013 });
   });
+
+  test.each([
+    ['RCP', 0.013],
+    ['cmp pipe', 0.024],
+  ])('%s is found by its name on plans', (query, n) => expect(found(query)[0].nTypical).toBe(n));
 
   test('search ignores case and stray spaces', () => {
     expect(found('  EARTH   chan ')[0].nTypical).toBe(0.022);

@@ -134,6 +134,15 @@ describe('no solution', () => {
     expect(solveUS(structureType, solveFor, { ...inputs, flow: result.limit }).status).toBe('solved');
   });
 
+  test.each([0.5, 0.001])(
+    'a closed form below the brackets’ floor is too small, for a flow of %s',
+    (flow) => {
+      const weir = { length: 1, coefficient: 1, exponent: 0.005 };
+      const { message, limit } = solveIn('SI', 'weirGeneric', 'head', { ...weir, flow });
+      expect([message, limit]).toEqual([TOO_LITTLE, expect.closeTo(1e-9 ** 0.005, 12)]);
+    },
+  );
+
   test('a value within tolerance of its limit is on it', () => {
     const flow = flowOf('weirVNotch', { ...notch, angle: 120 }) * (1 + 1e-9);
     expect(solveUS('weirVNotch', 'angle', { ...notch, flow }).outputs.angle).toBe(120);

@@ -4,6 +4,7 @@ export const CANVAS = { width: 340, height: 176 };
 const MARGIN = { side: 88, bare: 20, top: 32, bottom: 40 };
 const LEAST_HEIGHT = 36;
 const EXAGGERATED_HEIGHT = 84;
+const MOST_EXAGGERATION = 1e9;
 
 /** The largest of 1, 2, 5, 10, 20 … that is at most `limit`. */
 function roundFactor(limit) {
@@ -24,7 +25,9 @@ export function fitToCanvas({ bed, height, poolLevel = 0, isClosed, dimensions, 
   const mostUp = callouts?.bottomLeft ? EXAGGERATED_HEIGHT : roomUp;
   const scale = Math.min(roomAcross / width, mostUp / tall);
   const isFlat = !isClosed && tall * scale < LEAST_HEIGHT;
-  const exaggeration = isFlat ? roundFactor(EXAGGERATED_HEIGHT / (tall * scale)) : 1;
+  const exaggeration = isFlat
+    ? roundFactor(Math.min(EXAGGERATED_HEIGHT / (tall * scale), MOST_EXAGGERATION))
+    : 1;
 
   const drawnWidth = width * scale;
   const drawnHeight = tall * scale * exaggeration;

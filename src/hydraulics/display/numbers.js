@@ -39,9 +39,9 @@ export function formatBrief(number, significant = LEAST_SIGNIFICANT) {
 }
 
 /** A limit rounded toward the allowed side, so that typing what the message says is accepted. */
-export function formatLimit(number, decimals, limitSide) {
+export function formatLimit(number, decimals, limitSide, significant = LEAST_SIGNIFICANT) {
   if (number === 0) return '0';
-  const places = Math.max(decimals, placesFor(number, LEAST_SIGNIFICANT));
+  const places = Math.max(decimals, placesFor(number, significant));
   const nearest = fixed(number, places);
   if (isSame(nearest, number)) return withoutZerosPast(nearest, 0);
   const inward = limitSide === 'most' ? -1 : 1;

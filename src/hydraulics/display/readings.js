@@ -69,9 +69,9 @@ export function createReader({ unitSystem, decimals, values = {}, typedDigits = 
   }
 
   /** The most or the least allowed, with its unit. */
-  function limit(quantity, value, limitSide) {
+  function limit(quantity, value, limitSide, digits) {
     const [unit] = units(quantity);
-    return withUnit(formatLimit(fromSI(value, unit), decimals, limitSide), unit.label);
+    return withUnit(formatLimit(fromSI(value, unit), decimals, limitSide, digits), unit.label);
   }
 
   return { units, digitsTyped, brief, read, inWords, limit };

@@ -1,14 +1,17 @@
 import { CONSTANTS } from '../constants.js';
-import { sizeJustMissed } from '../standardSizes.js';
+import { searchFor } from '../inversion.js';
 import { structureOf } from '../structures/index.js';
-import { variableOf } from '../variables.js';
+import { usedValues, variableOf } from '../variables.js';
 import { failureDetail, failureHeadline, noteText } from './messages.js';
 import { createReader, titleOf, withUnit } from './readings.js';
+import { sizingBasis, sizingRemarks } from './sizing.js';
+import { slipsIn } from './slips.js';
 
 // A calculation is { structureType, solveFor, unitSystem, inputs, typedDigits, result }, where `unitSystem` is the
 // one on screen and `result` is null or what `solve` gave.
 
 const CRITICAL_BAND = 5e-4;
+const NEAR_CRITICAL_BAND = 0.1;
 
 /** Every value of a solved result, given and found. */
 export const solvedValues = (result) => ({ ...result.inputs, ...result.outputs });
@@ -16,7 +19,8 @@ export const solvedValues = (result) => ({ ...result.inputs, ...result.outputs }
 function regimeOf({ froude, depthRatio }) {
   if (froude === undefined) return depthRatio === 1 ? 'Flowing full' : undefined;
   if (Math.abs(froude - 1) < CRITICAL_BAND) return 'Critical flow';
-  return froude < 1 ? 'Subcritical flow' : 'Supercritical flow';
+  const regime = froude < 1 ? 'Subcritical flow' : 'Supercritical flow';
+  return Math.abs(froude - 1) < NEAR_CRITICAL_BAND ? `${regime}, near critical` : regime;
 }
 
 /** A reader for a solved calculation. Digits typed for a variable that is now an output no longer apply. */
@@ -31,40 +35,43 @@ export function resultReader({ unitSystem, typedDigits, result }, decimals, sign
   });
 }
 
-/** A solved calculation in words and readings: { answer, regime, highlights, details, notes }. */
+/** A solved calculation in words and readings: { answer, basis, regime, highlights, details, notes }. */
 export function describeResult(calculation, decimals) {
-  const { structureType, solveFor, unitSystem, result } = calculation;
+  const { structureType, solveFor, result } = calculation;
   const structure = structureOf(structureType);
   const reader = resultReader(calculation, decimals);
 
-  function readOutput(output) {
-    const reading = reader.read(output, result.outputs[output.key]);
-    if (output.dimension !== 'pipeSize') return reading;
-    const missed = sizeJustMissed(result.outputs[solveFor], result.unitSystem);
-    return {
-      ...reading,
-      title:
-        result.unitSystem === unitSystem ? reading.title : `${reading.title} (${result.unitSystem} list)`,
-      second: missed ? `${reader.inWords(output, missed)} is just short` : '',
-    };
-  }
+  const isSizing = structure.sizedBy === solveFor;
+  const unknown = variableOf(structure, solveFor);
+  const readOutput = (output) => ({
+    ...reader.read(output, result.outputs[output.key]),
+    ...(isSizing && sizingRemarks(output, calculation, reader)),
+  });
 
   const others = structure.outputs.filter(
     ({ key }) => key in result.outputs && key !== solveFor && !(key in result.inputs),
   );
   return {
-    answer: readOutput(variableOf(structure, solveFor)),
+    answer: readOutput(unknown),
+    basis: isSizing ? sizingBasis(result, reader) : undefined,
     regime: regimeOf(result.outputs),
     highlights: others.filter((output) => output.isHighlight).map(readOutput),
     details: others.filter((output) => !output.isHighlight).map(readOutput),
-    notes: result.notes.map((note) => noteText(note, reader)),
+    notes: [
+      ...result.notes.map((note) => noteText(note, reader, result.outputs[solveFor])),
+      ...slipsIn(structure, result.inputs),
+    ],
   };
 }
 
-export const describeFailure = ({ solveFor, unitSystem, result }, decimals) => ({
-  headline: failureHeadline(result),
-  detail: failureDetail(result, solveFor, createReader({ unitSystem, decimals })),
-});
+export function describeFailure({ structureType, solveFor, unitSystem, inputs, result }, decimals) {
+  const structure = structureOf(structureType);
+  const search = searchFor(structure, solveFor, usedValues(structure, solveFor, unitSystem, inputs));
+  return {
+    headline: failureHeadline(result),
+    detail: failureDetail(structure, result, search, createReader({ unitSystem, decimals })),
+  };
+}
 
 /** The unknown and what became of it, in one line. */
 export function outcomeLine(calculation, decimals) {

@@ -1,5 +1,5 @@
 import { BRACKET_FLOOR } from '../bisection.js';
-import { bisected, direct, power } from '../inversion.js';
+import { fromFormula, power } from '../inversion.js';
 import { manningFlow, measureChannel } from '../manning.js';
 import { outputsNamed } from '../outputs.js';
 import { trapezoid } from '../sections/trapezoid.js';
@@ -69,14 +69,14 @@ export const rectChannel = {
   ],
   rules: [atMost('depth', 'height')],
   unknowns: {
-    flow: direct,
-    depth: ({ height }) => ({ highest: height }),
+    flow: fromFormula,
+    depth: ({ height }) => ({ highest: height, limitKey: height && 'height' }),
     height: ({ freeboard }) => ({
       vary: 'depth',
       highest: Math.max(MAX_LENGTH - freeboard, BRACKET_FLOOR),
       finish: (depth) => depth + freeboard,
     }),
-    width: bisected,
+    width: fromFormula,
     slope: power(1 / 2),
   },
   outputs: outputsNamed([...OPEN_FLOW_OUTPUTS, 'depth'], { depth: { label: 'Normal depth' } }),
@@ -104,7 +104,7 @@ export const trapChannel = {
     bedSlope,
     roughness,
   ],
-  unknowns: { flow: direct, depth: bisected, width: bisected, slope: power(1 / 2) },
+  unknowns: { flow: fromFormula, depth: fromFormula, width: fromFormula, slope: power(1 / 2) },
   formulas: manningFormulas(
     'A = b·y + (zL + zR)·y²/2;  T = b + (zL + zR)·y',
     'P = b + y·[√(1 + zL²) + √(1 + zR²)]',
@@ -119,7 +119,7 @@ export const vChannel = {
   name: 'V-shaped channel',
   variables: [flow, normalDepth, ...sideSlopes, bedSlope, roughness],
   rules: [oneSideSlopes],
-  unknowns: { flow: direct, depth: power(8 / 3), slope: power(1 / 2) },
+  unknowns: { flow: fromFormula, depth: power(8 / 3), slope: power(1 / 2) },
   formulas: manningFormulas('A = (zL + zR)·y²/2;  T = (zL + zR)·y', 'P = y·[√(1 + zL²) + √(1 + zR²)]'),
   sketch: { depth: 0.8, leftSlope: 1.4, rightSlope: 1.4 },
   icon: { wall: 'M2 8l14 18L30 8', water: 'M7 14l9 12l9-12z' },

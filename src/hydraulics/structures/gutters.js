@@ -1,4 +1,4 @@
-import { bisected, direct, power } from '../inversion.js';
+import { fromFormula, power } from '../inversion.js';
 import { steepSlope, withinGutter } from '../notes.js';
 import { outputsNamed, SECTION_OUTPUTS, withFlow } from '../outputs.js';
 import { gutter } from '../sections/gutter.js';
@@ -34,6 +34,7 @@ const roadVariables = [
     'Cross slope',
     'Sx',
     'The pavement’s fall toward the curb divided by its width. 2% is 0.02.',
+    { slip: 'percent-as-slope' },
   ),
   slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.'),
   length('spread', 'Spread', 'T', 'The width of the water, from the face of the curb out across the road.'),
@@ -86,7 +87,7 @@ export const gutterUniform = {
   variables: [...roadVariables, roughness],
   rules: [],
   flow: (values, constants) => triangleFlow(values.crossSlope, values.spread, values, constants),
-  unknowns: { flow: direct, crossSlope: power(5 / 3), roadSlope: power(1 / 2), spread: power(8 / 3) },
+  unknowns: { flow: fromFormula, crossSlope: power(5 / 3), roadSlope: power(1 / 2), spread: power(8 / 3) },
   outputs: gutterOutputs(),
   notes: [steepSlope('roadSlope')],
   formulas: [
@@ -122,8 +123,8 @@ export const gutterComposite = {
       'gutterSlope',
       'Gutter slope',
       'Sw',
-      'The pan’s whole slope: Sw = Sx + a/W, where a is the depression at the curb. With Sx and W entered, you can type a and press the depression key.',
-      { alias: depression },
+      'The pan’s whole slope: Sw = Sx + a/W, where a is the depression at the curb. With Sx and W entered, you can type a and press the depression key. Sw then keeps that depression when Sx or W changes.',
+      { alias: depression, slip: 'percent-as-slope' },
     ),
     roughness,
   ],
@@ -132,7 +133,7 @@ export const gutterComposite = {
     const { overPan, overPavement } = splitFlow(values, constants);
     return overPan + overPavement;
   },
-  unknowns: { flow: direct, crossSlope: bisected, roadSlope: power(1 / 2), spread: bisected },
+  unknowns: { flow: fromFormula, crossSlope: fromFormula, roadSlope: power(1 / 2), spread: fromFormula },
   outputs: gutterOutputs('frontalRatio'),
   measure(values, constants) {
     const { overPan, overPavement } = splitFlow(values, constants);

@@ -1,4 +1,4 @@
-import { direct, power } from '../inversion.js';
+import { fromFormula, power } from '../inversion.js';
 import { lowOrificeHead } from '../notes.js';
 import { outputsNamed, SECTION_OUTPUTS, withFlow } from '../outputs.js';
 import { circle } from '../sections/conduit.js';
@@ -65,7 +65,7 @@ export const orificeRect = {
   type: 'orificeRect',
   name: 'Rectangular orifice',
   subtype: 'Rectangular',
-  unknowns: { flow: direct, height: power(1), head: power(1 / 2) },
+  unknowns: { flow: fromFormula, height: power(1), head: power(1 / 2) },
   notes: [lowOrificeHead('height')],
   sketch: { width: 0.9, height: 0.5, head: 0.9 },
   outline: (values) =>
@@ -88,7 +88,7 @@ export const orificeCircular = {
   type: 'orificeCircular',
   name: 'Circular orifice',
   subtype: 'Circular',
-  unknowns: { flow: direct, diameter: power(2), head: power(1 / 2) },
+  unknowns: { flow: fromFormula, diameter: power(2), head: power(1 / 2) },
   notes: [lowOrificeHead('diameter')],
   sketch: { diameter: 0.6, head: 0.9 },
   outline: (values) =>
@@ -111,7 +111,7 @@ export const orificeGeneric = {
   name: 'Generic orifice',
   subtype: 'Generic',
   isNominal: true,
-  unknowns: { flow: direct, area: power(1), head: power(1 / 2) },
+  unknowns: { flow: fromFormula, area: power(1), head: power(1 / 2) },
   notes: [],
   sketch: { area: 0.3, head: 0.9 },
   outline(values) {

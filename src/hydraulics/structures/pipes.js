@@ -1,4 +1,4 @@
-import { direct, power } from '../inversion.js';
+import { fromFormula, power } from '../inversion.js';
 import { manningFlow, measurePipe, twoDepths } from '../manning.js';
 import { outputsNamed } from '../outputs.js';
 import { circle, ellipse } from '../sections/conduit.js';
@@ -40,7 +40,14 @@ export const circularPipe = {
       'Percent full',
       '',
       'When sizing a pipe, the design depth as a percentage of the diameter. Give this or the depth; with neither, the pipe is sized flowing full.',
-      { onlyFor: 'diameter', optional: true, default: () => 1, replaces: 'depth', restatedAs: 'fraction' },
+      {
+        onlyFor: 'diameter',
+        optional: true,
+        default: () => 1,
+        replaces: 'depth',
+        restatedAs: 'fraction',
+        slip: 'share-as-percent',
+      },
     ),
     length('diameter', 'Diameter', 'D', 'The inside diameter of the pipe.'),
     bedSlope,
@@ -49,11 +56,12 @@ export const circularPipe = {
   rules: [atMost('depth', 'diameter')],
   flow: (values, constants) => manningFlow(circleOf(values).at(depthIn(values)), values, constants),
   unknowns: {
-    flow: direct,
+    flow: fromFormula,
     depth: belowPeak(circleOf),
-    diameter: ({ depth }) => (depth === undefined ? { power: 8 / 3 } : { lowest: depth }),
+    diameter: ({ depth }) => (depth === undefined ? { power: 8 / 3 } : { lowest: depth, limitKey: 'depth' }),
     slope: power(1 / 2),
   },
+  sizedBy: 'diameter',
   outputs: outputsNamed([...PIPE_OUTPUTS, 'depth', 'standardDiameter']),
   measure(values, constants, { solveFor, unitSystem }) {
     const measured = measurePipe(circleOf(values), depthIn(values), values, constants);
@@ -95,7 +103,7 @@ export const ellipticalPipe = {
   ],
   rules: [atMost('depth', 'rise')],
   flow: (values, constants) => manningFlow(ellipseOf(values).at(values.depth), values, constants),
-  unknowns: { flow: direct, depth: belowPeak(ellipseOf), slope: power(1 / 2) },
+  unknowns: { flow: fromFormula, depth: belowPeak(ellipseOf), slope: power(1 / 2) },
   outputs: outputsNamed(PIPE_OUTPUTS),
   measure: (values, constants) => measurePipe(ellipseOf(values), values.depth, values, constants),
   notes: [twoDepths(ellipseOf), steepBed],

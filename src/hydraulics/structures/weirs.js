@@ -1,4 +1,4 @@
-import { direct, power } from '../inversion.js';
+import { fromFormula, power } from '../inversion.js';
 import { weirRange } from '../notes.js';
 import { outputsNamed, SECTION_OUTPUTS, withFlow } from '../outputs.js';
 import { trapezoid } from '../sections/trapezoid.js';
@@ -36,7 +36,7 @@ const SHARP_CREST = 'A sharp, thin-plate crest with air under the falling sheet.
 
 const weir = (notchOf) => ({
   rules: [],
-  unknowns: { flow: direct, length: power(1), head: power(CREST_EXPONENT) },
+  unknowns: { flow: fromFormula, length: power(1), head: power(CREST_EXPONENT) },
   outputs: outputsNamed(SECTION_OUTPUTS, {
     area: { help: 'The area of the notch up to the head.' },
     velocity: { help: 'The mean velocity over that area, Q/A.' },
@@ -111,7 +111,7 @@ export const weirVNotch = {
   flow: (values, { gravity }) =>
     values.coefficient * (8 / 15) * Math.sqrt(2 * gravity) * notchSlope(values) * values.head ** 2.5,
   unknowns: {
-    flow: direct,
+    flow: fromFormula,
     // Flow goes as tan(θ/2), which is 1 at 90°.
     angle: () => ({ inverse: (target, flowAt) => (2 * Math.atan(target / flowAt(90))) / DEGREE }),
     head: power(2.5),
@@ -181,7 +181,7 @@ export const weirGeneric = {
     exponent,
   ],
   flow: (values) => crestFlow(values.coefficient, values, values.exponent),
-  unknowns: { flow: direct, length: power(1), head: (values) => ({ power: values.exponent }) },
+  unknowns: { flow: fromFormula, length: power(1), head: (values) => ({ power: values.exponent }) },
   outputs: [],
   measure: () => ({}),
   notes: [weirRange('low-head')],
