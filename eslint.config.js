@@ -31,6 +31,14 @@ function importRules([folder, allowed]) {
   };
 }
 
+const PHONE_GLOBALS = [
+  'setTimeout',
+  'clearTimeout',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'TextEncoder',
+];
+
 const COLOUR = '/#[0-9a-fA-F]{3,8}\\b|\\b(rgb|hsl)a?\\(/';
 const STRUCTURE_TYPE = '/^(\\w+(Pipe|Channel)|gutter(Uniform|Composite)|(weir|orifice)[A-Z]\\w+)$/';
 const noColours = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map((selector) => ({
@@ -56,7 +64,7 @@ export default [
     // Only a .web.js file may use the browser's globals.
     files: ['src/**/*.js'],
     languageOptions: {
-      globals: { setTimeout: 'readonly', clearTimeout: 'readonly', TextEncoder: 'readonly' },
+      globals: Object.fromEntries(PHONE_GLOBALS.map((name) => [name, 'readonly'])),
     },
     // On a phone, a stray '' or 0 outside <Text> is a crash.
     rules: { 'react/jsx-no-leaked-render': 'error' },

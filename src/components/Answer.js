@@ -20,7 +20,7 @@ const useStyles = themedStyles(({ roles: { result } }) => ({
   unit: { flexGrow: 1 },
 }));
 
-export function Answer({ title, text, unit, second, regime, testID }) {
+export function Answer({ title, text, unit, second, remark, testID }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.panel}>
@@ -41,7 +41,7 @@ export function Answer({ title, text, unit, second, regime, testID }) {
         </Type>
         <Type soft>{second}</Type>
       </View>
-      {regime ? <Type>{regime}</Type> : null}
+      {remark ? <Type>{remark}</Type> : null}
     </View>
   );
 }

@@ -41,17 +41,18 @@ export const Button = memo(function Button({
   tone = 'plain',
   variant = 'strong',
   style,
+  as: Surface = Touchable,
   ...props
 }) {
   const ink = useTheme()[INKS[tone]];
   return (
-    <Touchable aria-label={label} {...props} style={[styles.plate, usePlates()[tone], style]}>
+    <Surface aria-label={label} {...props} style={[styles.plate, usePlates()[tone], style]}>
       {icon ? <Icon name={icon} colour={ink} size={label ? 20 : 24} /> : null}
       {label ? (
         <Type variant={variant} colour={ink} maxFontSizeMultiplier={CONTROL_TEXT_SCALE} style={styles.label}>
           {label}
         </Type>
       ) : null}
-    </Touchable>
+    </Surface>
   );
 });

@@ -6,11 +6,12 @@ import { WRITE_FAULTS } from './storageMessages';
 import { Type } from './Type';
 import { useAttempt } from './useAttempt';
 
-export function DeleteDialog({ name, onDelete, onClose }) {
+export function DeleteDialog({ name, outcome, date, onDelete, onClose }) {
   const { attempt, isBusy, error } = useAttempt();
   return (
     <Dialog title="Delete this calculation?" onClose={onClose}>
       <Type>{`“${name}” will be deleted for good.`}</Type>
+      <Type variant="unit" soft>{`${outcome}, saved ${date}`}</Type>
       {error ? (
         <Notice isError role="alert" headline="Could not delete" detail={WRITE_FAULTS[error.code]} />
       ) : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { withUnit } from '../hydraulics';
 import { size, space } from '../styles/tokens';
+import { useAnnouncement } from './announcements';
 import { Button } from './Button';
 import { ruled } from './layout';
 import { Touchable } from './Touchable';
@@ -77,6 +78,8 @@ export const Field = memo(function Field({
   const { ink } = colours;
   const isResult = role === 'result';
   const aside = [second, isDefault && 'default'].filter(Boolean).join(', ');
+  // Next moves the focus while a screen reader stays on the key.
+  useAnnouncement(message ? `${title}: ${message}` : isFocused && title);
   const spoken = [title, withUnit(text, unit).trim(), message, aside, role];
   const behaviour = isResult
     ? { role: 'group', accessible: true }

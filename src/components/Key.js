@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../styles/tokens';
 import { Button } from './Button';
+import { KeyTouchable } from './Touchable';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
@@ -18,7 +19,7 @@ export const Key = memo(function Key({ name, heldName, onKey, tone = 'function',
   return (
     <Button
       testID={`key-${name}`}
-      isKey
+      as={KeyTouchable}
       tone={tone}
       variant="title"
       style={[styles.key, tone !== 'quiet' && styles.tall]}

@@ -1,5 +1,6 @@
 import styled, { useTheme } from 'styled-components/native';
 import { size, space } from '../styles/tokens';
+import { useAnnouncement } from './announcements';
 import { Icon } from './icons';
 import { Fill } from './layout';
 import { Type } from './Type';
@@ -14,6 +15,7 @@ const Band = styled.View`
 /** A caution, or with `isError` a failure. */
 export function Notice({ headline, detail, isError, ...props }) {
   const theme = useTheme();
+  useAnnouncement(props.role === 'alert' && `${headline}. ${detail}`);
   const { ink, fill } = isError ? theme.roles.invalid : theme.caution;
   return (
     <Band {...props} style={{ backgroundColor: fill, borderLeftColor: ink }}>

@@ -1,9 +1,9 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { describeFailure, describeResult, drawResult, drawSketch, withUnit } from '../hydraulics';
+import { LiveRegion } from './announcements';
 import { Answer } from './Answer';
 import { CrossSection } from './CrossSection';
-import { LiveRegion } from './LiveRegion';
 import { Notice } from './Notice';
 import { ReadingRow } from './ReadingRow';
 
@@ -19,10 +19,19 @@ const Headline = memo(function Headline({ solved, failure }) {
     );
   }
   const { key, ...answer } = solved.answer;
-  const spoken = [`${answer.title}: ${withUnit(answer.text, answer.unit)}`, solved.regime, ...solved.notes];
+  const spoken = [
+    `${answer.title}: ${withUnit(answer.text, answer.unit)}`,
+    solved.basis,
+    solved.regime,
+    ...solved.notes,
+  ];
   return (
     <LiveRegion announcement={spoken.filter(Boolean).join('. ')}>
-      <Answer {...answer} regime={solved.regime} testID={`value-${key}`} />
+      <Answer
+        {...answer}
+        remark={[solved.basis, solved.regime].filter(Boolean).join('. ')}
+        testID={`value-${key}`}
+      />
       {rows(solved.highlights)}
       {solved.notes.map((note) => (
         <Notice key={note} detail={note} />

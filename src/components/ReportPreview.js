@@ -15,7 +15,7 @@ export function ReportPreview({ report: { title, facts, answer, tables, drawing,
         </Type>
         <Type soft>{facts.join('\n')}</Type>
       </Padded>
-      <Answer title={answer.title} text={answer.value} regime={answer.second} />
+      <Answer title={answer.title} text={answer.value} remark={answer.second} />
       <CrossSection drawing={drawing} />
       {tables.map(({ heading, rows }) => (
         <Fragment key={heading}>

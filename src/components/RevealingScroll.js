@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { columnStyle } from './layout';
 
 /**
- * Scrolls as little as it can to keep `targetRef` in view, when `cause` changes or the pad resizes it.
+ * Scrolls as little as it can to keep `targetRef` in view, when `cause` or either height changes.
  * A target taller than the view shows its top.
  */
 export function RevealingScroll({ targetRef, cause, children }) {
@@ -11,14 +11,19 @@ export function RevealingScroll({ targetRef, cause, children }) {
   const contentRef = useRef(null);
   const offset = useRef(0);
   const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   useEffect(() => {
-    if (!viewHeight) return;
-    targetRef?.current?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const y = Math.min(top, Math.max(offset.current, top + height - viewHeight));
-      scrollRef.current?.scrollTo({ y, animated: false });
-    });
-  }, [targetRef, cause, viewHeight]);
+    if (!viewHeight) return undefined;
+    // Android runs a scroll command before the layout queued with it, and would stop at the old content's end.
+    const frame = requestAnimationFrame(() =>
+      targetRef?.current?.measureLayout(contentRef.current, (left, top, width, height) => {
+        const y = Math.min(top, Math.max(offset.current, top + height - viewHeight));
+        scrollRef.current.scrollTo({ y, animated: false });
+      }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [targetRef, cause, viewHeight, contentHeight]);
 
   return (
     <ScrollView
@@ -26,6 +31,7 @@ export function RevealingScroll({ targetRef, cause, children }) {
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(width, height) => setContentHeight(height)}
     >
       <View ref={contentRef} collapsable={false} style={columnStyle}>
         {children}

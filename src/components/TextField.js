@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { size, space, type } from '../styles/tokens';
+import { useAnnouncement } from './announcements';
 import { Type } from './Type';
 
 const Input = styled.TextInput`
@@ -19,6 +20,7 @@ const inputText = { fontFamily: type.body.fontFamily, fontSize: 16 };
 
 export function TextField({ label, problem, ...props }) {
   const theme = useTheme();
+  useAnnouncement(problem);
   return (
     <View>
       <Type variant="unit" soft>

@@ -4,8 +4,12 @@ import { touchStyles } from '../styles/touch';
 const styles = StyleSheet.create({ ...touchStyles, key: { touchAction: 'none' } });
 
 /** web.css dims it while pressed. A style function would render it again on every hover, focus and press. */
-export function Touchable({ style, isKey, ...props }) {
-  // A browser makes a click from a touch late, and not at all when two thumbs overlap, which would drop a digit.
+export const Touchable = ({ style, ...props }) => (
+  <Pressable role="button" {...props} style={[styles.target, style, props.disabled && styles.disabled]} />
+);
+
+/** A browser makes a click from a touch late, and not at all when two thumbs overlap, which would drop a digit. */
+export function KeyTouchable({ style, ...props }) {
   function pressOnLift(event) {
     const { clientX, clientY } = event.changedTouches[0];
     if (!event.cancelable || !event.currentTarget.contains(document.elementFromPoint(clientX, clientY)))
@@ -15,11 +19,6 @@ export function Touchable({ style, isKey, ...props }) {
   }
 
   return (
-    <Pressable
-      role="button"
-      {...props}
-      onTouchEnd={isKey && !props.disabled ? pressOnLift : undefined}
-      style={[styles.target, isKey && styles.key, style, props.disabled && styles.disabled]}
-    />
+    <Touchable {...props} onTouchEnd={props.disabled ? undefined : pressOnLift} style={[styles.key, style]} />
   );
 }

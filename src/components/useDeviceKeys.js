@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
 /** Android's back button closes the pad before it leaves the screen, as it does a keyboard. */
-export function useDeviceKeys({ isActive, isPadOpen, onKey }) {
+export function useDeviceKeys({ isActive, pad, onKey }) {
+  const isPadOpen = pad !== null;
   useEffect(() => {
     if (!isActive || !isPadOpen) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 
 const PAD_KEYS = {
   '.': 'point',
-  ',': 'point',
   Backspace: 'backspace',
   Delete: 'clear',
   Tab: 'next',
@@ -10,26 +9,28 @@ const PAD_KEYS = {
   Escape: 'hide',
   ArrowUp: 'up',
   ArrowDown: 'down',
-  u: 'unit',
-  d: 'alias',
+  // On some layouts the feet and inches marks arrive as this.
+  Dead: "'",
 };
 
-function padKeyFor({ key, shiftKey }, unitLabel) {
-  if (/^\d$/.test(key)) return key;
+/** Every character goes to the field, which says so if it cannot read it. */
+function padKeyFor({ key, shiftKey }, { isUnitOn, isAliasOn }) {
   if (key === 'Tab' && shiftKey) return 'previous';
-  return key === unitLabel ? 'unit' : PAD_KEYS[key];
+  if (isUnitOn && key.toLowerCase() === 'u') return 'unit';
+  if (isAliasOn && key.toLowerCase() === 'd') return 'alias';
+  return PAD_KEYS[key] ?? (key.length === 1 ? key : undefined);
 }
 
-/** A keyboard works the open pad. With the pad closed, the browser's own keys apply. */
-export function useDeviceKeys({ isActive, isPadOpen, unitLabel, onKey }) {
+/** A keyboard works the open `pad`. With the pad closed, the browser's own keys apply. */
+export function useDeviceKeys({ isActive, pad, onKey }) {
   useEffect(() => {
     if (!isActive) return undefined;
     function onKeyDown(event) {
       if (event.ctrlKey || event.metaKey || event.altKey) return;
-      const key = padKeyFor(event, unitLabel);
+      const key = padKeyFor(event, pad ?? {});
       // Enter has no other use on the page itself, or on a choice that is already made.
       const isIdleEnter = key === 'enter' && event.target.matches('body, [aria-checked=true]');
-      if (!key || !(isPadOpen || isIdleEnter)) return;
+      if (!key || !(pad || isIdleEnter)) return;
       // The button that was last clicked still has the browser's focus, and must not take the key as well.
       event.preventDefault();
       event.stopPropagation();
@@ -38,5 +39,5 @@ export function useDeviceKeys({ isActive, isPadOpen, unitLabel, onKey }) {
     }
     window.addEventListener('keydown', onKeyDown, true);
     return () => window.removeEventListener('keydown', onKeyDown, true);
-  }, [isActive, isPadOpen, unitLabel, onKey]);
+  }, [isActive, pad, onKey]);
 }

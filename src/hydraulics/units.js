@@ -4,13 +4,13 @@ export const FOOT = 0.3048;
 export const INCH = 0.0254;
 const US_GALLON = 231 * INCH ** 3;
 
-/** `size` is one of the unit, in SI. */
-const unit = (label, size = 1) => ({ label, size });
+/** `size` is one of the unit, in SI. `mark` is another way to type it. */
+const unit = (label, size = 1, mark) => ({ label, size, mark });
 const inBothSystems = (...units) => ({ US: units, SI: units });
 
 // For each system: the unit that fields use, then the one behind the unit key and the second reading.
 const UNITS = {
-  length: { US: [unit('ft', FOOT), unit('in', INCH)], SI: [unit('m'), unit('mm', 1e-3)] },
+  length: { US: [unit('ft', FOOT), unit('in', INCH, '"')], SI: [unit('m'), unit('mm', 1e-3)] },
   area: { US: [unit('ft²', FOOT ** 2), unit('in²', INCH ** 2)], SI: [unit('m²'), unit('mm²', 1e-6)] },
   flow: { US: [unit('cfs', FOOT ** 3), unit('gpm', US_GALLON / 60)], SI: [unit('m³/s'), unit('L/s', 1e-3)] },
   slope: { US: [unit('ft/ft'), unit('%', 0.01)], SI: [unit('m/m'), unit('%', 0.01)] },

@@ -3,28 +3,32 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SaveDialog } from '../components/SaveDialog';
 import { structureOf } from '../hydraulics';
 import { formatDate } from '../services/dates';
-import { NAME_LENGTH, NOTES_LENGTH } from '../services/record';
+import { NAME_LENGTH, NOTES_LENGTH, outcomeOf } from '../services/record';
 import { selectCalculation } from '../store/calculatorSelectors';
 import { saveCalculation } from '../store/savedSlice';
+import { selectDecimals } from '../store/settingsSlice';
 
 const LIMITS = { name: NAME_LENGTH, notes: NOTES_LENGTH };
 
-export function CalculatorSave({ onClose }) {
+/** `onClose(unsent)` hands back a name and notes that were dismissed and not cancelled, to be offered again. */
+export function CalculatorSave({ unsent, onClose }) {
   const dispatch = useDispatch();
   const calculation = useSelector(selectCalculation);
-  const [openedAt] = useState(Date.now);
+  const decimals = useSelector(selectDecimals);
   const { structureType, record } = calculation;
-  const initial = record ?? { name: `${structureOf(structureType).name} ${formatDate(openedAt)}`, notes: '' };
+  const stored = useSelector((state) => state.saved.records.find(({ id }) => id === record?.id));
+  const [openedAt] = useState(Date.now);
+  const fresh = { name: `${structureOf(structureType).name} ${formatDate(openedAt)}`, notes: '' };
 
   const save = (details) =>
     dispatch(saveCalculation({ calculation, ...details }))
       .unwrap()
-      .then(onClose);
+      .then(() => onClose());
 
   return (
     <SaveDialog
-      initial={initial}
-      overwrites={Boolean(record)}
+      initial={unsent ?? record ?? fresh}
+      overwrites={stored ? { name: stored.name, outcome: outcomeOf(stored, decimals) } : undefined}
       limits={LIMITS}
       onSave={save}
       onClose={onClose}

@@ -28,7 +28,7 @@ const CalculatorDock = memo(function CalculatorDock({ isActive, onOpen }) {
   const canReport = useSelector((state) => selectCalculation(state).result?.status === 'solved');
   const onKey = useCallback((key) => dispatch(pressKey(key)), [dispatch]);
   const isPadOpen = pad !== null;
-  useDeviceKeys({ isActive, isPadOpen, unitLabel: pad?.unitLabel, onKey });
+  useDeviceKeys({ isActive, pad, onKey });
 
   return (
     <Dock>
@@ -40,7 +40,8 @@ const CalculatorDock = memo(function CalculatorDock({ isActive, onOpen }) {
 
 function selectChoices(state) {
   const { structureType, solveFor, unitSystem, record } = selectCalculation(state);
-  return { structure: structureOf(structureType), solveFor, unitSystem, savedName: record?.name };
+  const savedName = record?.isEdited ? `Edited from ${record.name}` : record?.name;
+  return { structure: structureOf(structureType), solveFor, unitSystem, savedName };
 }
 
 export function CalculatorScreen({ navigation }) {
@@ -48,6 +49,7 @@ export function CalculatorScreen({ navigation }) {
   const isFocused = useIsFocused();
   const { structure, solveFor, unitSystem, savedName } = useSelector(selectChoices, shallowEqual);
   const [isSaving, setIsSaving] = useState(false);
+  const [unsentSave, setUnsentSave] = useState();
 
   const chooseUnknown = useCallback((key) => dispatch(events.unknownChosen(key)), [dispatch]);
   const pickMaterial = useCallback(
@@ -62,6 +64,11 @@ export function CalculatorScreen({ navigation }) {
     },
     [dispatch, navigation],
   );
+
+  function closeSave(unsent) {
+    setUnsentSave(unsent);
+    setIsSaving(false);
+  }
 
   const subtitle = [structure.qualifier, savedName].filter(Boolean).join(' · ');
   return (
@@ -79,7 +86,7 @@ export function CalculatorScreen({ navigation }) {
       <SolveForSelector structure={structure} solveFor={solveFor} onChoose={chooseUnknown} />
       <CalculatorSheet isOnTop={isFocused} onPickMaterial={pickMaterial} />
       <CalculatorDock isActive={isSaving ? false : isFocused} onOpen={open} />
-      {isSaving ? <CalculatorSave onClose={() => setIsSaving(false)} /> : null}
+      {isSaving ? <CalculatorSave unsent={unsentSave} onClose={closeSave} /> : null}
     </Page>
   );
 }

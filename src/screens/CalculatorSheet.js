@@ -27,7 +27,7 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
     [dispatch, canUndoClear],
   );
 
-  const { structureType, inputs, result } = calculation;
+  const { structureType, inputs, unreadable, result } = calculation;
   const focused = fields.find((field) => field.isFocused);
   const inView = focused
     ? // Nobody types blind: a key brings the field back, as does a message that moves it or a return to this screen.
@@ -56,7 +56,7 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
         label={canUndoClear ? 'Undo' : 'Clear'}
         aria-label={canUndoClear ? 'Undo' : 'Clear all entries'}
         style={atRight}
-        disabled={!canUndoClear && Object.keys(inputs).length === 0}
+        disabled={!canUndoClear && Object.keys({ ...inputs, ...unreadable }).length === 0}
         onPress={clear}
       />
       <Outcome

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { LiveRegion } from '../components/announcements';
 import { Button, evenShare } from '../components/Button';
 import { Dock } from '../components/Dock';
 import { Header } from '../components/Header';
 import { Page, Row } from '../components/layout';
-import { LiveRegion } from '../components/LiveRegion';
 import { Notice } from '../components/Notice';
 import { ReportPreview } from '../components/ReportPreview';
 import { ScrollPage } from '../components/ScrollPage';

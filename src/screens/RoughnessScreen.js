@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { SectionList } from 'react-native';
+import { KeyboardAvoidingView, SectionList } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Header } from '../components/Header';
 import { Column, Heading, Padded, Page } from '../components/layout';
@@ -37,7 +37,7 @@ export function RoughnessScreen({ navigation, route }) {
           <TextField
             testID="roughness-search"
             label="Search materials"
-            placeholder="Concrete, PVC, riprap"
+            placeholder="Concrete, CMP, PVC, riprap"
             value={query}
             onChangeText={setQuery}
             autoCorrect={false}
@@ -46,27 +46,29 @@ export function RoughnessScreen({ navigation, route }) {
           />
         </Padded>
       </Column>
-      <SectionList
-        sections={sections}
-        initialNumToRender={20}
-        contentContainerStyle={useListStyle()}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        renderSectionHeader={({ section }) => <Heading>{section.key}</Heading>}
-        renderItem={({ item }) => <MaterialRow material={item} onPick={pick} />}
-        ListFooterComponent={
-          <Padded>
-            {sections.length === 0 ? (
-              <Type>{NO_MATCH}</Type>
-            ) : (
-              <Type variant="small" soft>
-                {['Sources', ...MATERIAL_SOURCES].join('\n')}
-              </Type>
-            )}
-          </Padded>
-        }
-      />
+      {/* Edge to edge, Android does not resize the window for its keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <SectionList
+          sections={sections}
+          initialNumToRender={20}
+          contentContainerStyle={useListStyle()}
+          stickySectionHeadersEnabled={false}
+          keyboardShouldPersistTaps="handled"
+          renderSectionHeader={({ section }) => <Heading>{section.key}</Heading>}
+          renderItem={({ item }) => <MaterialRow material={item} onPick={pick} />}
+          ListFooterComponent={
+            <Padded>
+              {sections.length === 0 ? (
+                <Type>{NO_MATCH}</Type>
+              ) : (
+                <Type variant="small" soft>
+                  {['Sources', ...MATERIAL_SOURCES].join('\n')}
+                </Type>
+              )}
+            </Padded>
+          }
+        />
+      </KeyboardAvoidingView>
     </Page>
   );
 }

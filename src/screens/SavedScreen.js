@@ -10,9 +10,9 @@ import { SavedRow } from '../components/SavedRow';
 import { useListStyle } from '../components/ScrollPage';
 import { SAVED_FAULTS } from '../components/storageMessages';
 import { Type } from '../components/Type';
-import { outcomeLine, structureOf } from '../hydraulics';
+import { structureOf } from '../hydraulics';
 import { formatDate } from '../services/dates';
-import { calculationFrom } from '../services/record';
+import { outcomeOf } from '../services/record';
 import { calculatorEvents as events } from '../store/calculatorSlice';
 import { deleteRecord, loadSaved, selectNewestFirst } from '../store/savedSlice';
 import { selectDecimals } from '../store/settingsSlice';
@@ -63,7 +63,7 @@ export function SavedScreen({ navigation }) {
           <SavedRow
             record={item}
             structure={structureOf(item.structureType)}
-            outcome={outcomeLine(calculationFrom(item), decimals)}
+            outcome={outcomeOf(item, decimals)}
             date={formatDate(item.updatedAt)}
             onOpen={open}
             onDelete={setToDelete}
@@ -73,6 +73,8 @@ export function SavedScreen({ navigation }) {
       {toDelete ? (
         <DeleteDialog
           name={toDelete.name}
+          outcome={outcomeOf(toDelete, decimals)}
+          date={formatDate(toDelete.updatedAt)}
           onDelete={() => dispatch(deleteRecord(toDelete.id)).unwrap().then(closeDialog)}
           onClose={closeDialog}
         />

@@ -1,5 +1,5 @@
-// The stored form of a calculation. docs/architecture.md describes it, and a change needs a new format version.
-import { findProblems, inputsOf, structureOf, UNIT_SYSTEMS, isNote } from '../hydraulics';
+// The stored form of a calculation. docs/architecture.md describes it, and when a change needs a new format version.
+import { findProblems, inputsOf, isNote, outcomeLine, structureOf, UNIT_SYSTEMS } from '../hydraulics';
 
 export const NAME_LENGTH = 60;
 export const NOTES_LENGTH = 500;
@@ -9,7 +9,8 @@ const pick = (map, keys) =>
 
 export const linkTo = ({ id, name, notes = '', createdAt }) => ({ id, name, notes, createdAt });
 
-export function recordFrom({ structureType, solveFor, unitSystem, inputs, typedDigits, result }, identity) {
+export function recordFrom(calculation, identity) {
+  const { structureType, solveFor, unitSystem, inputs, typedDigits, aliasValues, result } = calculation;
   const keys = inputsOf(structureOf(structureType), solveFor).map(({ key }) => key);
   const frozen = result?.inputs ?? {};
   return {
@@ -20,6 +21,7 @@ export function recordFrom({ structureType, solveFor, unitSystem, inputs, typedD
     inputs: { ...pick(inputs, keys), ...frozen },
     defaulted: Object.keys(frozen).filter((key) => !(key in inputs)),
     typedDigits: pick(typedDigits, keys),
+    aliasValues: pick(aliasValues, keys),
     status: result?.status ?? 'draft',
     outputs: result?.outputs ?? {},
     solvedIn: result?.unitSystem,
@@ -48,7 +50,15 @@ function resultFrom({
 
 /** The calculation exactly as it was saved. Nothing is solved again. */
 export function calculationFrom(record) {
-  const { structureType, solveFor, unitSystem, inputs, defaulted = [], typedDigits = {} } = record;
+  const {
+    structureType,
+    solveFor,
+    unitSystem,
+    inputs,
+    defaulted = [],
+    typedDigits = {},
+    aliasValues = {},
+  } = record;
   const entered = Object.keys(inputs).filter((key) => !defaulted.includes(key));
   return {
     structureType,
@@ -56,10 +66,13 @@ export function calculationFrom(record) {
     unitSystem,
     inputs: pick(inputs, entered),
     typedDigits,
+    aliasValues,
     result: resultFrom(record),
     record: linkTo(record),
   };
 }
+
+export const outcomeOf = (record, decimals) => outcomeLine(calculationFrom(record), decimals);
 
 const isText = (value) => typeof value === 'string';
 const isTime = (value) => Number.isFinite(value) && !Number.isNaN(new Date(value).getTime());
@@ -80,6 +93,7 @@ const FIELDS = Object.entries({
   inputs: mapOf(Number.isFinite),
   defaulted: optional(listOf(isText)),
   typedDigits: optional(mapOf((typed) => typed?.digits >= 1 && typed.digits <= 17)),
+  aliasValues: optional(mapOf(Number.isFinite)),
   status: (status) => ['draft', 'solved', 'failed'].includes(status),
   outputs: mapOf(Number.isFinite),
   solvedIn: optional(isSystem),

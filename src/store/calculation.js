@@ -1,8 +1,9 @@
-// Questions about one calculation, and the one way to change its inputs.
+// Questions about one calculation, and the ways to change it.
 import {
   findProblems,
   fromSI,
   inputsOf,
+  isAliasOpen,
   roleOf,
   structureOf,
   toSI,
@@ -11,10 +12,20 @@ import {
   variableOf,
 } from '../hydraulics';
 
-export function newCalculation(structureType) {
-  const [solveFor] = Object.keys(structureOf(structureType).unknowns);
-  return { structureType, solveFor, inputs: {}, typedDigits: {}, result: null, record: null };
-}
+export const newCalculation = (structureType) => ({
+  structureType,
+  solveFor: Object.keys(structureOf(structureType).unknowns)[0],
+  inputs: {},
+  typedDigits: {},
+  // By key, the value that was typed for an input's alias, which the input then follows.
+  aliasValues: {},
+  // By key, keyboard text that is no number. It keeps its field red until it is mended.
+  unreadable: {},
+  // { key, value } for the last answer, while its field shows an older entry in its place.
+  passedOver: null,
+  result: null,
+  record: null,
+});
 
 export const variableIn = ({ structureType }, key) => variableOf(structureOf(structureType), key);
 
@@ -25,6 +36,7 @@ export const valuesOf = ({ structureType, solveFor, unitSystem, inputs }) =>
 export const problemsOf = (calculation, changes) =>
   findProblems(structureOf(calculation.structureType), calculation.solveFor, {
     ...valuesOf(calculation),
+    ...Object.fromEntries(Object.keys(calculation.unreadable).map((key) => [key, NaN])),
     ...changes,
   });
 
@@ -44,22 +56,42 @@ export const firstEmptyKey = (calculation) =>
 export const unitsIn = (calculation, quantity) =>
   unitsOf(quantity, calculation.unitSystem, calculation.inputs);
 
+/** Whether an input was typed as its alias, and so changes with `editedKey`. */
+export const followsAlias = (calculation, key, editedKey) =>
+  key in calculation.aliasValues && variableIn(calculation, key).alias?.needs.includes(editedKey);
+
 function forget(calculation, key) {
-  delete calculation.inputs[key];
-  delete calculation.typedDigits[key];
+  for (const part of ['inputs', 'typedDigits', 'aliasValues', 'unreadable']) delete calculation[part][key];
+  if (calculation.passedOver?.key === key) calculation.passedOver = null;
 }
 
-/** Sets or, with no value, empties an input of a draft, which drops its result. */
-export function setInput(calculation, key, value, digits) {
+function returnToDraft(calculation) {
+  calculation.result = null;
+  if (calculation.record) calculation.record.isEdited = true;
+}
+
+export function setUnknown(calculation, solveFor) {
+  const { solveFor: key, inputs, result } = calculation;
+  if (solveFor === key) return;
+  if (result?.status === 'solved' && key in inputs)
+    calculation.passedOver = { key, value: result.outputs[key] };
+  calculation.solveFor = solveFor;
+  returnToDraft(calculation);
+}
+
+/** Sets or, with no value, empties an input, which drops the result. The rest says how it was typed. */
+export function setInput(calculation, key, { value, digits, aliasValue, unreadable }) {
   const { variables } = structureOf(calculation.structureType);
-  const { inputs, typedDigits, unitSystem } = calculation;
+  const { inputs, typedDigits, aliasValues, unitSystem } = calculation;
   const others = variables.filter((variable) => variable.key !== key && variable.key in inputs);
   const unitsBefore = others.map((variable) => unitsIn(calculation, variable)[0]);
 
-  calculation.result = null;
+  returnToDraft(calculation);
   forget(calculation, key);
   if (value !== undefined) inputs[key] = value;
   if (digits) typedDigits[key] = { unitSystem, digits };
+  if (aliasValue !== undefined) aliasValues[key] = aliasValue;
+  if (unreadable) calculation.unreadable[key] = unreadable;
 
   others.forEach((other, index) => {
     const [unit] = unitsIn(calculation, other);
@@ -68,6 +100,8 @@ export function setInput(calculation, key, value, digits) {
     // An exponent changes its coefficient's unit, and the number on screen must stay as it was.
     else if (unit.size !== unitsBefore[index].size) {
       inputs[other.key] = toSI(fromSI(inputs[other.key], unitsBefore[index]), unit);
+    } else if (followsAlias(calculation, other.key, key) && isAliasOpen(other.alias, inputs)) {
+      inputs[other.key] = other.alias.to(aliasValues[other.key], inputs);
     }
   });
 }

@@ -1,18 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  createReader,
-  formatNumber,
-  fromSI,
-  isAliasOpen,
-  problemText,
-  resultReader,
-  roleOf,
-  solvedValues,
-  structureOf,
-  toSI,
-} from '../hydraulics';
-import { isReady, problemsOf, unitsIn, valuesOf, variableIn } from './calculation';
-import { furthestReach, justTyped, numberIn } from './numberEntry';
+import { createReader, isAliasOpen, resultReader, roleOf, solvedValues, structureOf } from '../hydraulics';
+import { isReady, unitsIn, valuesOf, variableIn } from './calculation';
+import { passedOverMessage, problemMessage, problemsToShow } from './fieldMessages';
+import { asShown, justTyped } from './numberEntry';
 import { selectDecimals } from './settingsSlice';
 
 export const selectCalculation = ({ calculator }) => calculator.calculations[calculator.place];
@@ -26,34 +16,11 @@ export const selectHasEntries = createSelector([selectCalculation], (calculation
   Object.keys(valuesOf(calculation)).some((key) => key in calculation.inputs),
 );
 
-/** The problems that turn a field red. One that more digits could mend waits until the field is left. */
-function problemsToShow(calculation, focusKey, entry) {
-  const problems = Object.entries(problemsOf(calculation)).filter(([, { code }]) => code !== 'missing');
-  if (!entry || numberIn(entry.text) === undefined) return Object.fromEntries(problems);
-
-  const variable = variableIn(calculation, focusKey);
-  const reach = toSI(furthestReach(entry.text), unitsIn(calculation, variable)[0]);
-  const furthest = Math.max(calculation.inputs[focusKey], Math.min(reach, variable.max));
-  const lasting = problemsOf(calculation, { [focusKey]: furthest });
-  return Object.fromEntries(problems.filter(([key, { code }]) => lasting[key]?.code === code));
-}
-
-/** Points to the unit key when the digits would be valid in its unit. */
-function unitKeyHint(calculation, variable, problem, isTyping) {
-  const [unit, keyUnit] = unitsIn(calculation, variable);
-  if (!keyUnit || !(isTyping || problem.code === 'too-large')) return '';
-  const number = fromSI(calculation.inputs[variable.key], unit);
-  if (problemsOf(calculation, { [variable.key]: toSI(number, keyUnit) })[variable.key]) return '';
-  const digits = formatNumber(number, 0, { significant: 12 });
-  const steps = isTyping ? 'press' : `type ${digits} and press`;
-  return ` For ${digits} ${keyUnit.label}, ${steps} the ${keyUnit.label} key.`;
-}
-
 /** One row for each variable that the calculation shows: its reading, role and message. */
 export const selectFields = createSelector(
   [selectCalculation, selectFocusKey, selectEntry, selectDecimals],
   (calculation, focusKey, entry, decimals) => {
-    const { solveFor, inputs, result } = calculation;
+    const { solveFor, inputs, unreadable, result } = calculation;
     const structure = structureOf(calculation.structureType);
     const isSolved = result?.status === 'solved';
     const used = isSolved ? result.inputs : valuesOf(calculation);
@@ -68,18 +35,18 @@ export const selectFields = createSelector(
       const isFocused = key === focusKey;
       const isTyping = isFocused && Boolean(entry?.text);
       const problem = problems[key];
-      const reading = reader.read(variable, key === solveFor ? values[key] : used[key]);
+      const badText = key === solveFor ? undefined : unreadable[key];
+      const reading = reader.read(variable, badText ? undefined : (key === solveFor ? values : used)[key]);
       return {
         ...reading,
-        text: isTyping ? entry.text : reading.text,
+        text: isTyping ? asShown(entry.text) : (badText ?? reading.text),
         role: problem ? 'invalid' : roleOf(variable, solveFor),
-        message:
-          problem &&
-          problemText(structure, variable, problem, values, reader) +
-            unitKeyHint(calculation, variable, problem, isTyping && entry.isTyped),
+        message: problem
+          ? problemMessage(calculation, variable, problem, reader, isTyping && entry.isTyped)
+          : passedOverMessage(calculation, variable, reader),
         isFocused,
         isTyping,
-        isDefault: key in used && !(key in inputs),
+        isDefault: key in used && !(key in inputs) && !badText,
         hasMaterials: Boolean(variable.hasMaterials),
       };
     }

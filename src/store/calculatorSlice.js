@@ -8,11 +8,12 @@ import {
   isRequired,
   newCalculation,
   setInput,
+  setUnknown,
   unitsIn,
   valuesOf,
   variableIn,
 } from './calculation';
-import { justTyped, numberIn, textAfterKey, withoutPadding } from './numberEntry';
+import { isReadable, justTyped, numberIn, spelledUnit, textAfterKey, withoutPadding } from './numberEntry';
 import { saveCalculation } from './savedSlice';
 
 // A reopened record has a place of its own, so it never replaces what was typed for its structure.
@@ -22,8 +23,10 @@ const initialState = {
   calculations: {},
   place: null,
   focusKey: null,
-  // { text, isTyped } for the focused field. `isTyped` is false while backspace has only shortened an old value.
+  // { text, isTyped } for the focused field. `isTyped` is false until a digit or decimal mark is typed.
   entry: null,
+  // A spelled unit moves on, and the Tab that follows it by habit must not skip a field.
+  hasJustMoved: false,
   beforeClear: null,
 };
 
@@ -32,6 +35,7 @@ const onScreen = (state) => state.calculations[state.place];
 function focus(state, key) {
   state.focusKey = key;
   state.entry = null;
+  state.hasJustMoved = false;
 }
 
 function show(state, place, calculation) {
@@ -41,9 +45,23 @@ function show(state, place, calculation) {
   focus(state, firstEmptyKey(calculation));
 }
 
-function edit(state, key, value, digits) {
+function edit(state, key, typed) {
   state.beforeClear = null;
-  setInput(onScreen(state), key, value, digits);
+  state.hasJustMoved = false;
+  setInput(onScreen(state), key, typed);
+}
+
+const focusedUnits = (state) => unitsIn(onScreen(state), variableIn(onScreen(state), state.focusKey));
+
+function enterText(state, text, unit) {
+  const number = numberIn(text);
+  edit(
+    state,
+    state.focusKey,
+    number === undefined
+      ? { unreadable: !isReadable(text) && text }
+      : { value: toSI(number, unit), digits: countDigits(text) },
+  );
 }
 
 /** Moves by `step` through the fields, wrapping round, to the first that is wanted. */
@@ -60,6 +78,7 @@ function textToEdit(state, key, decimals) {
   if (state.entry) return state.entry.text;
   if (key !== 'backspace' && key !== 'clear') return '';
   const calculation = onScreen(state);
+  if (state.focusKey in calculation.unreadable) return calculation.unreadable[state.focusKey];
   const reader = createReader({ ...calculation, decimals, values: calculation.inputs });
   const variable = variableIn(calculation, state.focusKey);
   return withoutPadding(reader.read(variable, calculation.inputs[variable.key]).text);
@@ -75,13 +94,14 @@ const slice = createSlice({
     },
 
     recordOpened(state, { payload: record }) {
-      show(state, REOPENED, calculationFrom(record));
+      show(state, REOPENED, { ...newCalculation(record.structureType), ...calculationFrom(record) });
     },
 
     unknownChosen(state, { payload: solveFor }) {
       const calculation = onScreen(state);
-      if (calculation.solveFor !== solveFor) Object.assign(calculation, { solveFor, result: null });
-      focus(state, firstEmptyKey(calculation));
+      setUnknown(calculation, solveFor);
+      const passedOver = editableKeys(calculation).find((key) => key === calculation.passedOver?.key);
+      focus(state, firstEmptyKey(calculation) ?? passedOver ?? null);
     },
 
     unitsChosen(state, { payload: unitSystem }) {
@@ -96,7 +116,7 @@ const slice = createSlice({
 
     padClosed: (state) => focus(state, null),
 
-    nextPressed: (state) => focusRequired(state, 1),
+    nextPressed: (state) => (state.hasJustMoved ? focus(state, state.focusKey) : focusRequired(state, 1)),
 
     previousPressed: (state) => focusRequired(state, -1),
 
@@ -107,19 +127,20 @@ const slice = createSlice({
       const before = textToEdit(state, key, decimals);
       const text = textAfterKey(before, key);
       if (text === before) return;
-      state.entry = { text, isTyped: key !== 'backspace' || Boolean(state.entry?.isTyped) };
-      const calculation = onScreen(state);
-      const [unit] = unitsIn(calculation, variableIn(calculation, state.focusKey));
-      const number = numberIn(text);
-      edit(state, state.focusKey, number === undefined ? undefined : toSI(number, unit), countDigits(text));
+      state.entry = { text, isTyped: /^(\d|point|,)$/.test(key) || Boolean(state.entry?.isTyped) };
+      const [unit, keyUnit] = focusedUnits(state);
+      const spelled = spelledUnit(state.entry, keyUnit);
+      if (!spelled?.isComplete) return enterText(state, text, unit);
+      enterText(state, spelled.digits, keyUnit);
+      focusRequired(state, 1);
+      state.hasJustMoved = true;
     },
 
     unitKeyPressed(state) {
-      const number = justTyped(state.entry);
-      if (number === undefined) return;
-      const [, unit] = unitsIn(onScreen(state), variableIn(onScreen(state), state.focusKey));
-      if (!unit) return;
-      edit(state, state.focusKey, toSI(number, unit), countDigits(state.entry.text));
+      if (justTyped(state.entry) === undefined) return;
+      const [, keyUnit] = focusedUnits(state);
+      if (!keyUnit) return;
+      enterText(state, state.entry.text, keyUnit);
       focusRequired(state, 1);
     },
 
@@ -129,20 +150,20 @@ const slice = createSlice({
       const { alias } = variableIn(onScreen(state), state.focusKey);
       const values = valuesOf(onScreen(state));
       if (!alias || !isAliasOpen(alias, values)) return;
-      const [, unit] = unitsIn(onScreen(state), alias);
-      edit(state, state.focusKey, alias.to(toSI(number, unit), values));
+      const aliasValue = toSI(number, unitsIn(onScreen(state), alias)[1]);
+      edit(state, state.focusKey, { value: alias.to(aliasValue, values), aliasValue });
       focusRequired(state, 1);
     },
 
     materialPicked(state, { payload: { key, value } }) {
-      edit(state, key, value);
+      edit(state, key, { value });
       focus(state, firstEmptyKey(onScreen(state)));
     },
 
     calcPressed(state) {
       const calculation = current(onScreen(state));
       if (!isReady(calculation)) return;
-      onScreen(state).result = solve(calculation);
+      Object.assign(onScreen(state), { result: solve(calculation), passedOver: null });
       focus(state, null);
     },
 

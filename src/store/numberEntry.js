@@ -1,31 +1,48 @@
 const MOST_DIGITS = 12;
+const MOST_CHARACTERS = 18;
 
-/** The text of a number after one key: a digit, 'point', 'sign', 'backspace' or 'clear'. */
+const NUMBER = /^-?\d*[.,]?\d* ?$/;
+// 1,200 is twelve hundred to some and 1.2 to others.
+const AMBIGUOUS = /^[1-9]\d{0,2},\d{3} ?$/;
+
+/** The text after one key: 'point', 'sign', 'backspace', 'clear', a digit, or any character from a keyboard. */
 export function textAfterKey(text, key) {
   const sign = text.startsWith('-') ? '-' : '';
   const digits = text.slice(sign.length);
-  switch (key) {
-    case 'clear':
-      return '';
-    case 'backspace':
-      return text.slice(0, -1);
-    case 'sign':
-      return sign ? digits : `-${digits}`;
-    case 'point':
-      return digits.includes('.') ? text : `${sign}${digits || '0'}.`;
-    default:
-      if (digits.replace('.', '').length >= MOST_DIGITS) return text;
-      return digits === '0' ? sign + key : text + key;
-  }
+  if (key === 'clear') return '';
+  if (key === 'backspace') return text.slice(0, -1);
+  if (key === 'sign') return sign ? digits : `-${digits}`;
+  if (text.length >= MOST_CHARACTERS) return text;
+  if (key === 'point') return digits.includes('.') ? text : `${sign}${digits || '0'}.`;
+  if (key === ',') return `${sign}${digits || '0'},`;
+  // Dropping a stray character inside a number would join 3/4 into 34. Before one, it can do no harm.
+  if (!/\d/.test(key)) return text || key === '-' ? text + key : text;
+  if (digits.replace(/\D/g, '').length >= MOST_DIGITS) return text;
+  return digits === '0' ? sign + key : text + key;
 }
 
-export const numberIn = (text) => (/\d/.test(text) ? Number(text) : undefined);
+export const isAmbiguous = (text) => AMBIGUOUS.test(text);
+
+export const isReadable = (text) => NUMBER.test(text) && !isAmbiguous(text);
+
+/** Readable text as the field shows it, with a point for its decimal mark. */
+export const asShown = (text) => (isReadable(text) ? text.replace(',', '.').trim() : text);
+
+export const numberIn = (text) => (isReadable(text) && /\d/.test(text) ? Number(asShown(text)) : undefined);
 
 /** The number that a unit key may convert: one just typed, never an old value. */
 export const justTyped = (entry) => (entry?.isTyped ? numberIn(entry.text) : undefined);
 
+/** For a number followed by a unit's name or the start of it, as in "24 in" or "24i": { digits, isComplete }. */
+export function spelledUnit({ text, isTyped }, unit) {
+  const [, digits, suffix] = text.toLowerCase().match(/^([\d.,]* ?)(.*)$/);
+  if (!unit || !suffix || justTyped({ text: digits, isTyped }) === undefined) return undefined;
+  const name = [unit.label.toLowerCase(), unit.mark].find((spelling) => spelling?.startsWith(suffix));
+  return name && { digits, isComplete: name === suffix };
+}
+
 /** The largest number that more digits could turn this text into. */
-export const furthestReach = (text) => Number(text + '9'.repeat(MOST_DIGITS));
+export const furthestReach = (text) => Number(asShown(text) + '9'.repeat(MOST_DIGITS));
 
 /** "2.500" is edited as "2.5", so that backspace never removes a zero that only the display added. */
 export const withoutPadding = (text) => text.replace(/\.0*$|(\.\d*?[1-9])0+$/, '$1');

@@ -1,7 +1,8 @@
 // The whole app on React Native's own components. Jest runs this file as iOS and as Android.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { App } from '../../src/screens/App';
+import { PDF_TIMEOUT_MS } from '../../src/services/report/createPdf';
 import { example, STRUCTURE_TYPES } from '../support/examples';
 
 /** A phone throws on text outside <Text>, which the test renderer lets pass. */
@@ -63,11 +64,14 @@ test.each(STRUCTURE_TYPES)('%s solves, and its Info and report render', async (s
   expect(screen.getByText('Inputs')).toBeOnTheScreen();
 });
 
-test('the result is announced, by a live region or on iOS by a call', async () => {
-  AccessibilityInfo.announceForAccessibility.mockClear();
+test('the focused field, its error and the result are announced', async () => {
+  const said = () => AccessibilityInfo.announceForAccessibility.mock.calls.at(-1)[0];
   await solveHalfFullPipe();
-  const calls = Platform.OS === 'ios' ? [['Flow Q: 11.311 cfs. Supercritical flow']] : [];
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(calls);
+  expect(said()).toBe('Flow Q: 11.311 cfs. Supercritical flow');
+  await tap('field-slope', 'key-next');
+  expect(said()).toBe('Manning’s n');
+  await tap('key-5');
+  expect(said()).toBe('Manning’s n: Must be from 0.008 to 0.2.');
 });
 
 test('the back button closes the pad before it leaves the screen', async () => {
@@ -140,7 +144,7 @@ describe('the report', () => {
     async (pdfOutcome) => {
       device.pdfOutcome = pdfOutcome;
       await tap('report-share');
-      await act(() => jest.advanceTimersByTimeAsync(30_000));
+      await act(() => jest.advanceTimersByTimeAsync(PDF_TIMEOUT_MS));
       expect(screen.getByText('Could not create the PDF')).toBeOnTheScreen();
       expect(screen.getByText('Inputs')).toBeOnTheScreen();
     },

@@ -134,6 +134,20 @@ userTest(
   { hasTouch: true },
 );
 
+userTest('a keyboard’s space presses no button, and a fraction is refused', async (user) => {
+  await user.solve(HALF_FULL_PIPE);
+  await user.tap('clear-entries');
+  for (const text of ['3/4', '24 in', '0.5 %', '.013']) {
+    await user.page.keyboard.type(text);
+    await user.page.keyboard.press('Tab');
+  }
+  const shown = await Promise.all(['depth', 'diameter', 'slope', 'n'].map(user.value));
+  assert.deepEqual([shown, await user.role('depth')], [['3/4', '2.000', '0.005', '0.013'], 'invalid']);
+  await user.page.keyboard.type('1\n');
+  // 11.311 cfs at 1%, times √0.5.
+  assert.equal(await user.value('flow'), '7.998');
+});
+
 userTest('a keyboard works the pad, and only the pad', async (user) => {
   await user.tap('structure-circularPipe');
   await user.tap('solve-for-depth');

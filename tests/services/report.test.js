@@ -36,6 +36,14 @@ test('after a toggle it prints the constants and the numbers that Calc used', ()
   );
 });
 
+test('a saved name over edited numbers is marked', () => {
+  const marks = (isEdited) =>
+    reportOf({ ...pipe, record: { name: 'A', isEdited } })
+      .facts.join()
+      .includes('changed');
+  expect([marks(undefined), marks(true)]).toEqual([false, true]);
+});
+
 test('names and notes stay text', () => {
   const html = reportHtml(named('<script>alert(1)</script> Écluse', '</p><img src=x onerror="a()"> & é'));
   expect(html).not.toMatch(/<script|<img/);

@@ -19,6 +19,15 @@ export function openCalculator(structureType, solveFor, store = createStore()) {
       names.forEach((name) => dispatch(pressKey(KEYS[name] ?? name)));
       return calculator;
     },
+    /** Characters from a keyboard. */
+    type(text) {
+      [...text].forEach((character) => dispatch(pressKey(character === '.' ? 'point' : character)));
+      return calculator;
+    },
+    solveFor(key) {
+      dispatch(events.unknownChosen(key));
+      return calculator;
+    },
     at(key) {
       dispatch(events.fieldFocused(key));
       return calculator;

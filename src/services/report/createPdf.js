@@ -1,6 +1,7 @@
 import { renderPdf } from './renderPdf';
 
-export const PDF_TIMEOUT_MS = 20_000;
+// Android's converter refuses a second job until its own 30 s have passed.
+export const PDF_TIMEOUT_MS = 31_000;
 
 let previous = Promise.resolve();
 

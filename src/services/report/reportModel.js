@@ -58,7 +58,7 @@ function fileNameFor(title) {
 export function buildReport(calculation, decimals, time) {
   const { structureType, unitSystem, result, record } = calculation;
   const structure = structureOf(structureType);
-  const { answer, regime, highlights, details, notes } = describeResult(calculation, decimals);
+  const { answer, basis, regime, highlights, details, notes } = describeResult(calculation, decimals);
   const title = record?.name ?? structure.name;
   const constants = describeConstants(structure, result.unitSystem).map(({ text }) => text);
   const constantsLine = `Constants used (${UNIT_SYSTEM_NAMES[result.unitSystem]}): ${constants.join(';  ')}`;
@@ -69,8 +69,9 @@ export function buildReport(calculation, decimals, time) {
     facts: [
       `${fullNameOf(structure)}, solved for ${answer.title}`,
       `${formatDate(time)}  ·  ${UNIT_SYSTEM_NAMES[unitSystem]} units`,
+      ...(record?.isEdited ? ['The inputs have changed since this name and its notes were saved.'] : []),
     ],
-    answer: { ...row(answer), second: [answer.second, regime].filter(Boolean).join('  ·  ') },
+    answer: { ...row(answer), second: [answer.second, basis, regime].filter(Boolean).join('  ·  ') },
     tables: [
       { heading: 'Inputs', rows: inputRows(calculation, decimals) },
       { heading: 'Outputs', rows: [answer, ...highlights, ...details].map(row) },
