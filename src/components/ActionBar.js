@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Key, KeyRow } from './Key';
 
-/** Sits on top of the pad. With the pad closed, Calc stays in the corner where the pad has it. */
-export const ActionBar = memo(function ActionBar({ isPadOpen, isReady, canSave, canReport, onKey, onOpen }) {
+/** The ways from the Calculator to its other screens. */
+export const ActionBar = memo(function ActionBar({ canSave, canReport, onOpen }) {
   const way = (name, isOn) => {
     const id = name.toLowerCase();
     const look = { tone: 'quiet', variant: 'control', icon: id, label: name };
@@ -13,11 +13,6 @@ export const ActionBar = memo(function ActionBar({ isPadOpen, isReady, canSave, 
       {way('Info', true)}
       {way('Save', canSave)}
       {way('Report', canReport)}
-      {isPadOpen ? (
-        <Key name="hide" tone="quiet" icon="down" aria-label="Hide the pad" onKey={onKey} />
-      ) : (
-        <Key name="calc" tone="main" label="Calc" disabled={!isReady} onKey={onKey} />
-      )}
     </KeyRow>
   );
 });

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { withUnit } from '../hydraulics';
 import { size, space } from '../styles/tokens';
 import { useAnnouncement } from './announcements';
 import { Button } from './Button';
 import { ruled } from './layout';
+import { themedStyles } from './themedStyles';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
 
@@ -13,15 +14,23 @@ const UNIT_WIDTH = 48;
 // Gives an empty field the height and baseline of a filled one.
 const ZERO_WIDTH_SPACE = '\u200b';
 
-const Surface = styled.View`
-  min-height: ${size.row}px;
-  justify-content: center;
-  padding: ${space.xs}px ${space.m}px;
-  background-color: ${({ $colours }) => $colours.fill};
-  border-left-color: ${({ $colours }) => $colours.ink};
-  border-left-width: ${size.roleBar}px;
-  ${ruled};
-`;
+const useSurfaces = themedStyles((theme) =>
+  Object.fromEntries(
+    Object.entries(theme.roles).map(([role, { ink, fill }]) => [
+      role,
+      {
+        minHeight: size.row,
+        justifyContent: 'center',
+        paddingVertical: space.xs,
+        paddingHorizontal: space.m,
+        backgroundColor: fill,
+        borderLeftColor: ink,
+        borderLeftWidth: size.roleBar,
+        ...ruled({ theme }),
+      },
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'flex-end' },
@@ -74,16 +83,15 @@ export const Field = memo(function Field({
   ...reading
 }) {
   const { title, text, unit, second, isFocused, isDefault } = reading;
-  const colours = useTheme().roles[role];
-  const { ink } = colours;
+  const { ink } = useTheme().roles[role];
+  const surface = useSurfaces()[role];
   const isResult = role === 'result';
   const aside = [second, isDefault && 'default'].filter(Boolean).join(', ');
   // Next moves the focus while a screen reader stays on the key.
   useAnnouncement(message ? `${title}: ${message}` : isFocused && title);
   const spoken = [title, withUnit(text, unit).trim(), message, aside, role];
-  const behaviour = isResult
-    ? { role: 'group', accessible: true }
-    : { as: Touchable, onPress: () => onFocus(name) };
+  const Surface = isResult ? View : Touchable;
+  const behaviour = isResult ? { role: 'group', accessible: true } : { onPress: () => onFocus(name) };
 
   return (
     <View ref={ref} collapsable={false}>
@@ -91,7 +99,7 @@ export const Field = memo(function Field({
         testID={`field-${name}`}
         aria-label={spoken.filter(Boolean).join(', ')}
         aria-current={isFocused || undefined}
-        $colours={colours}
+        style={surface}
         {...behaviour}
       >
         <View style={styles.line}>

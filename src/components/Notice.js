@@ -1,16 +1,20 @@
-import styled, { useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { size, space } from '../styles/tokens';
 import { useAnnouncement } from './announcements';
 import { Icon } from './icons';
-import { Fill } from './layout';
 import { Type } from './Type';
 
-const Band = styled.View`
-  flex-direction: row;
-  gap: ${space.s}px;
-  padding: ${space.s}px ${space.m}px;
-  border-left-width: ${size.roleBar}px;
-`;
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    gap: space.s,
+    paddingVertical: space.s,
+    paddingHorizontal: space.m,
+    borderLeftWidth: size.roleBar,
+  },
+  words: { flex: 1 },
+});
 
 /** A caution, or with `isError` a failure. */
 export function Notice({ headline, detail, isError, ...props }) {
@@ -18,9 +22,9 @@ export function Notice({ headline, detail, isError, ...props }) {
   useAnnouncement(props.role === 'alert' && `${headline}. ${detail}`);
   const { ink, fill } = isError ? theme.roles.invalid : theme.caution;
   return (
-    <Band {...props} style={{ backgroundColor: fill, borderLeftColor: ink }}>
+    <View {...props} style={[styles.band, { backgroundColor: fill, borderLeftColor: ink }]}>
       <Icon name="caution" colour={ink} size={20} />
-      <Fill>
+      <View style={styles.words}>
         {headline ? (
           <Type variant="strong" colour={ink}>
             {headline}
@@ -31,7 +35,7 @@ export function Notice({ headline, detail, isError, ...props }) {
             {detail}
           </Type>
         ) : null}
-      </Fill>
-    </Band>
+      </View>
+    </View>
   );
 }

@@ -1,19 +1,22 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { renderingStyles } from '../styles/rendering';
 import { space } from '../styles/tokens';
 import { Key, KeyGap, KeyRow } from './Key';
 
 const styles = StyleSheet.create({
-  open: { gap: space.xs },
-  // Building sixteen keys would make the first tap on a field slow, so a closed pad is only hidden.
-  closed: { display: 'none' },
+  pad: { flexDirection: 'row', gap: space.xs },
+  left: { flexGrow: 3, flexBasis: 2 * space.xs },
+  right: { flexGrow: 1, flexBasis: 0 },
+  digits: { gap: space.xs, paddingTop: space.xs },
+  commands: { gap: space.xs, paddingBottom: space.xs },
+  // Building sixteen keys would make the first tap on a field slow, so a closed pad is only put away.
+  closed: renderingStyles.putAway,
 });
 
-const Digits = memo(function Digits({ names, onKey }) {
-  return [...names].map((name) => (
-    <Key key={name} name={name} label={name} tone="key" variant="key" onKey={onKey} />
-  ));
-});
+// Keys that are put away need not follow the focus.
+const isUnseenOrSame = (before, after) =>
+  !after.isOpen || Object.keys(after).every((key) => after[key] === before[key]);
 
 function SpareKey({ isSigned, aliasName, aliasUnitLabel, isAliasOn, onKey }) {
   if (isSigned) return <Key name="sign" label="±" aria-label="Change sign" onKey={onKey} />;
@@ -22,50 +25,68 @@ function SpareKey({ isSigned, aliasName, aliasUnitLabel, isAliasOn, onKey }) {
   return <Key name="alias" label={label} variant="control" disabled={!isAliasOn} onKey={onKey} />;
 }
 
-/**
- * Stateless. It reports each key by name: a digit, 'point', 'sign', 'backspace', 'clear', 'unit', 'alias', 'next'
- * or 'calc'.
- */
-export const NumberPad = memo(function NumberPad({ isOpen, isReady, unitLabel, isUnitOn, onKey, ...spare }) {
+const DigitKeys = memo(function DigitKeys({ onKey, ...spare }) {
+  const look = { tone: 'key', variant: 'key', onKey };
+  const digit = (name) => <Key key={name} name={name} label={name} {...look} />;
   return (
-    <View style={isOpen ? styles.open : styles.closed}>
+    <View style={styles.digits}>
+      {['789', '456', '123'].map((row) => (
+        <KeyRow key={row}>{[...row].map(digit)}</KeyRow>
+      ))}
       <KeyRow>
-        <Digits names="789" onKey={onKey} />
-        <Key
-          name="backspace"
-          heldName="clear"
-          icon="backspace"
-          aria-label="Backspace. Hold to clear"
-          onKey={onKey}
-        />
-      </KeyRow>
-      <KeyRow>
-        <Digits names="456" onKey={onKey} />
-        <Key
-          name="unit"
-          label={unitLabel}
-          aria-label={unitLabel ? `Read as ${unitLabel}` : 'No other unit'}
-          disabled={!isUnitOn}
-          onKey={onKey}
-        />
-      </KeyRow>
-      <KeyRow>
-        <Digits names="123" onKey={onKey} />
-        <Key name="next" label="Next" onKey={onKey} />
-      </KeyRow>
-      <KeyRow>
-        <Digits names="0" onKey={onKey} />
+        {digit('0')}
         <SpareKey {...spare} onKey={onKey} />
-        <Key name="point" label="." aria-label="Decimal point" tone="key" variant="key" onKey={onKey} />
-        <Key
-          name="calc"
-          testID={isOpen ? 'key-calc' : undefined}
-          label="Calc"
-          tone="main"
-          disabled={!isReady}
-          onKey={onKey}
-        />
+        <Key name="point" label="." aria-label="Decimal point" {...look} />
       </KeyRow>
     </View>
   );
-});
+}, isUnseenOrSame);
+
+const CommandKeys = memo(function CommandKeys({ unitLabel, isUnitOn, onKey }) {
+  return (
+    <View style={styles.commands}>
+      <Key name="hide" isStacked tone="quiet" icon="down" aria-label="Hide the pad" onKey={onKey} />
+      <Key
+        name="backspace"
+        isStacked
+        heldName="clear"
+        icon="backspace"
+        aria-label="Backspace. Hold to clear"
+        onKey={onKey}
+      />
+      <Key
+        name="unit"
+        isStacked
+        label={unitLabel}
+        aria-label={unitLabel ? `Read as ${unitLabel}` : 'No other unit'}
+        disabled={!isUnitOn}
+        onKey={onKey}
+      />
+      <Key name="next" isStacked label="Next" onKey={onKey} />
+    </View>
+  );
+}, isUnseenOrSame);
+
+/**
+ * Stateless. It reports each key by name: a digit, 'point', 'sign', 'backspace', 'clear', 'unit', 'alias', 'next',
+ * 'hide' or 'calc'. `children` sit above the digits, and stay beside Calc when the pad is closed.
+ */
+export function NumberPad({ isOpen, isReady, unitLabel, isUnitOn, onKey, children, ...spare }) {
+  const whileOpen = isOpen ? undefined : styles.closed;
+  return (
+    <View style={styles.pad}>
+      <View style={styles.left}>
+        {children}
+        <View style={whileOpen}>
+          <DigitKeys {...spare} isOpen={isOpen} onKey={onKey} />
+        </View>
+      </View>
+      <View style={styles.right}>
+        <View style={whileOpen}>
+          <CommandKeys {...{ isOpen, unitLabel, isUnitOn, onKey }} />
+        </View>
+        <Key name="calc" isStacked label="Calc" tone="main" disabled={!isReady} onKey={onKey} />
+      </View>
+    </View>
+  );
+}

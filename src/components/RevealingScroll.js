@@ -1,29 +1,25 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { columnStyle } from './layout';
 
-/**
- * Scrolls as little as it can to keep `targetRef` in view, when `cause` or either height changes.
- * A target taller than the view shows its top.
- */
-export function RevealingScroll({ targetRef, cause, children }) {
+const Reveal = createContext();
+
+/** A scroll view whose content may call `useReveal`. */
+export function RevealingScroll({ children }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const offset = useRef(0);
   const [viewHeight, setViewHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
-  useEffect(() => {
-    if (!viewHeight) return undefined;
-    // Android runs a scroll command before the layout queued with it, and would stop at the old content's end.
-    const frame = requestAnimationFrame(() =>
-      targetRef?.current?.measureLayout(contentRef.current, (left, top, width, height) => {
+  const reveal = useMemo(() => {
+    if (!viewHeight || !contentHeight) return null;
+    return (target) =>
+      target?.measureLayout(contentRef.current, (left, top, width, height) => {
         const y = Math.min(top, Math.max(offset.current, top + height - viewHeight));
         scrollRef.current.scrollTo({ y, animated: false });
-      }),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [targetRef, cause, viewHeight, contentHeight]);
+      });
+  }, [viewHeight, contentHeight]);
 
   return (
     <ScrollView
@@ -34,8 +30,21 @@ export function RevealingScroll({ targetRef, cause, children }) {
       onContentSizeChange={(width, height) => setContentHeight(height)}
     >
       <View ref={contentRef} collapsable={false} style={columnStyle}>
-        {children}
+        <Reveal value={reveal}>{children}</Reveal>
       </View>
     </ScrollView>
   );
+}
+
+/**
+ * Scrolls as little as it can to keep `targetRef` in view, when `cause` or a height changes.
+ * A target taller than the view shows its top.
+ */
+export function useReveal({ targetRef, cause }) {
+  const reveal = useContext(Reveal);
+  useEffect(() => {
+    // Android runs a scroll command before the layout queued with it, and would stop at the old content's end.
+    const frame = requestAnimationFrame(() => reveal?.(targetRef?.current));
+    return () => cancelAnimationFrame(frame);
+  }, [reveal, targetRef, cause]);
 }

@@ -6,6 +6,7 @@ import { Dock } from '../components/Dock';
 import { Header } from '../components/Header';
 import { Page } from '../components/layout';
 import { NumberPad } from '../components/NumberPad';
+import { RevealingScroll } from '../components/RevealingScroll';
 import { Segments } from '../components/Segments';
 import { SolveForSelector } from '../components/SolveForSelector';
 import { useDeviceKeys } from '../components/useDeviceKeys';
@@ -20,21 +21,19 @@ const UNIT_OPTIONS = UNIT_SYSTEMS.map((value) => ({ value, label: value, spoken:
 
 // Each part subscribes to just what it shows, so a key redraws one field and not the screen.
 
-const CalculatorDock = memo(function CalculatorDock({ isActive, onOpen }) {
+const CalculatorKeys = memo(function CalculatorKeys({ isActive, onOpen }) {
   const dispatch = useDispatch();
   const pad = useSelector(selectPad, shallowEqual);
   const isReady = useSelector(selectIsReady);
   const canSave = useSelector(selectHasEntries);
   const canReport = useSelector((state) => selectCalculation(state).result?.status === 'solved');
   const onKey = useCallback((key) => dispatch(pressKey(key)), [dispatch]);
-  const isPadOpen = pad !== null;
   useDeviceKeys({ isActive, pad, onKey });
 
   return (
-    <Dock>
-      <ActionBar {...{ isPadOpen, isReady, canSave, canReport, onKey, onOpen }} />
-      <NumberPad {...pad} isOpen={isPadOpen} isReady={isReady} onKey={onKey} />
-    </Dock>
+    <NumberPad {...pad} isOpen={pad !== null} isReady={isReady} onKey={onKey}>
+      <ActionBar {...{ canSave, canReport, onOpen }} />
+    </NumberPad>
   );
 });
 
@@ -84,8 +83,12 @@ export function CalculatorScreen({ navigation }) {
         />
       </Header>
       <SolveForSelector structure={structure} solveFor={solveFor} onChoose={chooseUnknown} />
-      <CalculatorSheet isOnTop={isFocused} onPickMaterial={pickMaterial} />
-      <CalculatorDock isActive={isSaving ? false : isFocused} onOpen={open} />
+      <RevealingScroll>
+        <CalculatorSheet isOnTop={isFocused} onPickMaterial={pickMaterial} />
+      </RevealingScroll>
+      <Dock>
+        <CalculatorKeys isActive={isSaving ? false : isFocused} onOpen={open} />
+      </Dock>
       {isSaving ? <CalculatorSave unsent={unsentSave} onClose={closeSave} /> : null}
     </Page>
   );

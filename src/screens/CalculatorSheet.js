@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { Outcome } from '../components/Outcome';
-import { RevealingScroll } from '../components/RevealingScroll';
+import { useReveal } from '../components/RevealingScroll';
 import { selectCalculation, selectCanUndoClear, selectFields } from '../store/calculatorSelectors';
 import { calculatorEvents as events } from '../store/calculatorSlice';
 import { selectDecimals } from '../store/settingsSlice';
@@ -37,8 +37,10 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
       }
     : { targetRef: result ? outcomeRef : undefined, cause: result };
 
+  useReveal(inView);
+
   return (
-    <RevealingScroll {...inView}>
+    <>
       {fields.map(({ key, ...field }) => (
         <Field
           key={key}
@@ -65,6 +67,6 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
         calculation={result ? calculation : null}
         decimals={decimals}
       />
-    </RevealingScroll>
+    </>
   );
 });

@@ -28,5 +28,5 @@ button {
 
 /* A shade and not opacity, which would have the browser rebuild its layers for every key. */
 :is([role='button'], [role='radio']):active:not([aria-disabled='true']) {
-  box-shadow: inset 0 0 0 100px rgba(128, 128, 128, 0.3);
+  background-image: linear-gradient(rgba(128, 128, 128, 0.3) 0 0);
 }

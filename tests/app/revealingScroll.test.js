@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { RevealingScroll } from '../../src/components/RevealingScroll';
+import { RevealingScroll, useReveal } from '../../src/components/RevealingScroll';
 
 const VIEW_HEIGHT = 300;
+const Content = (props) => useReveal(props);
 
 test.each([
   ['below the view rises to its foot', { top: 500, height: 50 }, 250],
@@ -12,10 +13,15 @@ test.each([
 ])('a target %s', (name, { top, height }, y) => {
   jest.useFakeTimers();
   const targetRef = { current: { measureLayout: (content, report) => report(0, top, 360, height) } };
-  render(<RevealingScroll targetRef={targetRef} />);
+  render(
+    <RevealingScroll>
+      <Content targetRef={targetRef} />
+    </RevealingScroll>,
+  );
   const view = screen.UNSAFE_getByType(ScrollView);
   fireEvent.scroll(view, { nativeEvent: { contentOffset: { y: 100 } } });
   fireEvent(view, 'layout', { nativeEvent: { layout: { height: VIEW_HEIGHT } } });
+  fireEvent(view, 'contentSizeChange', 360, 2000);
   act(() => jest.advanceTimersByTime(20));
   expect(view.instance.scrollTo).toHaveBeenLastCalledWith({ y, animated: false });
 });

@@ -92,10 +92,10 @@ describe('results in words', () => {
   });
 
   test.each([
-    [{ flow: 12 }, 'Sized to run full'],
-    [{ flow: 12, depthRatio: 0.8 }, 'Sized to run 80% full'],
+    [{ flow: 12 }, 'Sized flowing full'],
+    [{ flow: 12, depthRatio: 0.8 }, 'Sized flowing 80% full'],
     [{ flow: 12, depth: 1 }, 'Sized for the 1.000 ft depth entered'],
-    [{ flow: 9000 }, 'Sized to run full. No standard size is this large'],
+    [{ flow: 9000 }, 'Sized flowing full. No standard size is this large'],
   ])('a pipe sized from %j says so', (inputs, basis) => {
     expect(describeResult(pipe('diameter', inputs), 3).basis).toBe(basis);
   });

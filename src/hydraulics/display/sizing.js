@@ -7,7 +7,7 @@ export function sizingBasis({ inputs: { depth, depthRatio }, outputs }, reader) 
   const basis =
     depth !== undefined
       ? `Sized for the ${reader.inWords({ key: 'depth', dimension: 'length' }, depth)} depth entered`
-      : `Sized to run ${depthRatio === 1 ? '' : `${formatBrief(depthRatio * 100)}% `}full`;
+      : `Sized flowing ${depthRatio === 1 ? '' : `${formatBrief(depthRatio * 100)}% `}full`;
   return 'standardDiameter' in outputs ? basis : `${basis}. No standard size is this large`;
 }
 

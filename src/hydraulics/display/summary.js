@@ -54,7 +54,8 @@ export function describeResult(calculation, decimals) {
   return {
     answer: readOutput(unknown),
     basis: isSizing ? sizingBasis(result, reader) : undefined,
-    regime: regimeOf(result.outputs),
+    // The basis of a pipe sized full has said so already.
+    regime: isSizing && result.inputs.depthRatio === 1 ? undefined : regimeOf(result.outputs),
     highlights: others.filter((output) => output.isHighlight).map(readOutput),
     details: others.filter((output) => !output.isHighlight).map(readOutput),
     notes: [

@@ -1,0 +1,1 @@
+export const renderingStyles = { putAway: { display: 'none' }, page: { flex: 1 } };
