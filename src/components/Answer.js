@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { size, space } from '../styles/tokens';
 import { themedStyles } from './themedStyles';
@@ -20,7 +21,7 @@ const useStyles = themedStyles(({ roles: { result } }) => ({
   unit: { flexGrow: 1 },
 }));
 
-export function Answer({ title, text, unit, second, remark, testID }) {
+export const Answer = memo(function Answer({ title, text, unit, second, remark, testID }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.panel}>
@@ -44,4 +45,4 @@ export function Answer({ title, text, unit, second, remark, testID }) {
       {remark ? <Type>{remark}</Type> : null}
     </View>
   );
-}
+});

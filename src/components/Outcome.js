@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { describeFailure, describeResult, drawResult, drawSketch, withUnit } from '../hydraulics';
 import { LiveRegion } from './announcements';
@@ -6,45 +6,25 @@ import { Answer } from './Answer';
 import { CrossSection } from './CrossSection';
 import { Notice } from './Notice';
 import { ReadingRow } from './ReadingRow';
+import { useReveal } from './RevealingScroll';
 
-const rows = (readings = []) =>
-  readings.map(({ key, ...reading }) => <ReadingRow key={key} {...reading} testID={`value-${key}`} />);
-
-const Headline = memo(function Headline({ solved, failure }) {
-  if (!solved) {
-    return (
-      <LiveRegion announcement={failure ? `${failure.headline}. ${failure.detail}` : undefined}>
-        {failure ? <Notice isError {...failure} /> : null}
-      </LiveRegion>
-    );
-  }
-  const { key, ...answer } = solved.answer;
-  const spoken = [
-    `${answer.title}: ${withUnit(answer.text, answer.unit)}`,
-    solved.basis,
-    solved.regime,
-    ...solved.notes,
-  ];
-  return (
-    <LiveRegion announcement={spoken.filter(Boolean).join('. ')}>
-      <Answer
-        {...answer}
-        remark={[solved.basis, solved.regime].filter(Boolean).join('. ')}
-        testID={`value-${key}`}
-      />
-      {rows(solved.highlights)}
-      {solved.notes.map((note) => (
-        <Notice key={note} detail={note} />
-      ))}
-    </LiveRegion>
-  );
+const Readings = memo(function Readings({ readings }) {
+  return readings.map(({ key, ...reading }) => <ReadingRow key={key} {...reading} testID={`value-${key}`} />);
 });
+
+const remarkOf = ({ basis, regime }) => [basis, regime].filter(Boolean).join('. ');
+
+function inSpeech(solved, failure) {
+  if (!solved) return failure && `${failure.headline}. ${failure.detail}`;
+  const { title, text, unit } = solved.answer;
+  return [`${title}: ${withUnit(text, unit)}`, remarkOf(solved), ...solved.notes].filter(Boolean).join('. ');
+}
 
 /**
  * What Calc gave, over the drawing. `calculation` is null for a draft, which shows only the sketch.
- * `ref` marks the part that belongs in view after Calc.
+ * While `isWanted`, each new result is brought into view.
  */
-export const Outcome = memo(function Outcome({ structureType, calculation, decimals, ref }) {
+export const Outcome = memo(function Outcome({ structureType, calculation, decimals, isWanted }) {
   const result = calculation?.result;
   const solved = useMemo(
     () => (result?.status === 'solved' ? describeResult(calculation, decimals) : undefined),
@@ -52,21 +32,33 @@ export const Outcome = memo(function Outcome({ structureType, calculation, decim
   );
   const failure = result?.status === 'failed' ? describeFailure(calculation, decimals) : undefined;
 
-  // A new result's drawing and details wait a frame, so that its answer need not. An old one's go at once.
-  const isSettled = useDeferredValue(result) === result;
-  const inFull = solved && isSettled ? calculation : null;
+  // A new result arrives over three frames, so that its answer waits for nothing. An old one goes at once.
+  const second = useDeferredValue(result);
+  const third = useDeferredValue(second);
+  const drawn = solved && second === result ? calculation : null;
   const drawing = useMemo(
-    () => (inFull ? drawResult(inFull, decimals) : drawSketch(structureType)),
-    [inFull, decimals, structureType],
+    () => (drawn ? drawResult(drawn, decimals) : drawSketch(structureType)),
+    [drawn, decimals, structureType],
   );
 
+  const answerRef = useRef(null);
+  const withDrawingRef = useRef(null);
+  const targetRef = drawn ? withDrawingRef : answerRef;
+  useReveal({ targetRef: isWanted && result ? targetRef : undefined, cause: result });
+
+  const { key, ...answer } = solved?.answer ?? {};
   return (
     <>
-      <View ref={ref} collapsable={false}>
-        <Headline solved={solved} failure={failure} />
-        <CrossSection drawing={drawing} risesFor={inFull?.result} />
+      <View ref={withDrawingRef} collapsable={false}>
+        <LiveRegion ref={answerRef} announcement={inSpeech(solved, failure)}>
+          {failure ? <Notice isError {...failure} /> : null}
+          {solved ? <Answer {...answer} remark={remarkOf(solved)} testID={`value-${key}`} /> : null}
+          {drawn ? <Readings readings={solved.highlights} /> : null}
+          {drawn ? solved.notes.map((note) => <Notice key={note} detail={note} />) : null}
+        </LiveRegion>
+        <CrossSection drawing={drawing} risesFor={drawn?.result} />
       </View>
-      {inFull ? rows(solved.details) : null}
+      {solved && third === result ? <Readings readings={solved.details} /> : null}
     </>
   );
 });

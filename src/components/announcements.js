@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 /** Has a screen reader say each new text. iOS has no live regions, and neither phone speaks an alert by itself. */
 export function useAnnouncement(text) {
@@ -8,7 +8,11 @@ export function useAnnouncement(text) {
   }, [text]);
 }
 
-export function LiveRegion({ announcement, children }) {
+export function LiveRegion({ announcement, children, ref }) {
   useAnnouncement(announcement);
-  return children;
+  return (
+    <View ref={ref} collapsable={false}>
+      {children}
+    </View>
+  );
 }

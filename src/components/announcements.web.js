@@ -3,4 +3,8 @@ import { View } from 'react-native';
 /** A browser speaks alerts and live regions by itself. */
 export function useAnnouncement() {}
 
-export const LiveRegion = ({ children }) => <View aria-live="polite">{children}</View>;
+export const LiveRegion = ({ children, ref }) => (
+  <View ref={ref} aria-live="polite">
+    {children}
+  </View>
+);

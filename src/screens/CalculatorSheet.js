@@ -19,7 +19,6 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
   const decimals = useSelector(selectDecimals);
   const canUndoClear = useSelector(selectCanUndoClear);
   const focusedRef = useRef(null);
-  const outcomeRef = useRef(null);
 
   const focusField = useCallback((key) => dispatch(events.fieldFocused(key)), [dispatch]);
   const clear = useCallback(
@@ -29,15 +28,11 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
 
   const { structureType, inputs, unreadable, result } = calculation;
   const focused = fields.find((field) => field.isFocused);
-  const inView = focused
-    ? // Nobody types blind: a key brings the field back, as does a message that moves it or a return to this screen.
-      {
-        targetRef: focusedRef,
-        cause: [focused.key, focused.text, isOnTop, ...fields.map(({ message }) => message)].join(),
-      }
-    : { targetRef: result ? outcomeRef : undefined, cause: result };
-
-  useReveal(inView);
+  // Nobody types blind: a key brings the field back, as does a message that moves it or a return to this screen.
+  useReveal({
+    targetRef: focusedRef,
+    cause: [focused?.key, focused?.text, isOnTop, ...fields.map(({ message }) => message)].join(),
+  });
 
   return (
     <>
@@ -62,7 +57,7 @@ export const CalculatorSheet = memo(function CalculatorSheet({ isOnTop, onPickMa
         onPress={clear}
       />
       <Outcome
-        ref={outcomeRef}
+        isWanted={!focused}
         structureType={structureType}
         calculation={result ? calculation : null}
         decimals={decimals}
