@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { renderingStyles } from '../styles/rendering';
 import { space } from '../styles/tokens';
+import { CalcKey } from './CalcKey';
 import { Key, KeyGap, KeyRow } from './Key';
 
 const styles = StyleSheet.create({
@@ -85,7 +86,7 @@ export function NumberPad({ isOpen, isReady, unitLabel, isUnitOn, onKey, childre
         <View style={whileOpen}>
           <CommandKeys {...{ isOpen, unitLabel, isUnitOn, onKey }} />
         </View>
-        <Key name="calc" isStacked label="Calc" tone="main" disabled={!isReady} onKey={onKey} />
+        <CalcKey isReady={isReady} onKey={onKey} />
       </View>
     </View>
   );

@@ -74,6 +74,16 @@ test('the focused field, its error and the result are announced', async () => {
   expect(said()).toBe('Manning’s n: Must be from 0.008 to 0.2.');
 });
 
+test('Calc answers as the finger lands, and only once', async () => {
+  await solveHalfFullPipe();
+  await tap('field-depth', 'key-2');
+  fireEvent(screen.getByTestId('key-calc'), 'touchStart', { nativeEvent: { touches: [{}] } });
+  expect(Number(screen.getByTestId('value-flow').props.children)).toBeCloseTo(2 * 11.311, 2);
+  fireEvent.press(screen.getByTestId('field-depth'));
+  fireEvent.press(screen.getByTestId('key-calc'));
+  expect(screen.getByTestId('key-7')).toBeOnTheScreen();
+});
+
 test('the back button closes the pad before it leaves the screen', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await tap('structure-vChannel');

@@ -109,16 +109,42 @@ userTest('entries stay until Clear, which can be undone', async (user) => {
   assert.equal(await user.value('flow'), '11.311');
 });
 
+async function thumbsOf(user) {
+  const devtools = await user.page.context().newCDPSession(user.page);
+  return {
+    touch: (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints }),
+    async thumbOn(name, id = Number(name)) {
+      const { x, y } = await user.find(`key-${name}`).boundingBox();
+      return { id, x: x + 20, y: y + 20 };
+    },
+  };
+}
+
+userTest(
+  'Calc answers as the finger lands, but never before a digit under the other thumb',
+  async (user) => {
+    await user.tap('structure-circularPipe');
+    await user.fill({ ...HALF_FULL_PIPE.inputs, n: 0.01 });
+    const { touch, thumbOn } = await thumbsOf(user);
+    const [three, calc] = [await thumbOn(3), await thumbOn('calc', 10)];
+    await touch('touchStart', three);
+    await touch('touchStart', three, calc);
+    await touch('touchEnd', three);
+    await touch('touchEnd');
+    assert.equal(await user.value('flow'), '11.311');
+
+    await user.fill({ depth: 2 });
+    await touch('touchStart', calc);
+    assertNear(await user.value('flow'), 2 * 11.311, 1e-4);
+  },
+  { hasTouch: true },
+);
+
 userTest(
   'each touch is one key, even when two thumbs overlap or one slides off',
   async (user) => {
     await user.tap('structure-circularPipe');
-    const devtools = await user.page.context().newCDPSession(user.page);
-    const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-    const thumbOn = async (id) => {
-      const { x, y } = await user.find(`key-${id}`).boundingBox();
-      return { id, x: x + 20, y: y + 20 };
-    };
+    const { touch, thumbOn } = await thumbsOf(user);
     const [one, three] = [await thumbOn(1), await thumbOn(3)];
     await user.find('key-7').tap();
     await touch('touchStart', one);
