@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { renderingStyles } from '../styles/rendering';
 import { space } from '../styles/tokens';
 import { CalcKey } from './CalcKey';
 import { Key, KeyGap, KeyRow } from './Key';
@@ -11,11 +10,11 @@ const styles = StyleSheet.create({
   right: { flexGrow: 1, flexBasis: 0 },
   digits: { gap: space.xs, paddingTop: space.xs },
   commands: { gap: space.xs, paddingBottom: space.xs },
-  // Building sixteen keys would make the first tap on a field slow, so a closed pad is only put away.
-  closed: renderingStyles.putAway,
+  // Building sixteen keys would make the first tap on a field slow, so a closed pad is only hidden.
+  closed: { display: 'none' },
 });
 
-// Keys that are put away need not follow the focus.
+// Hidden keys need not follow the focus.
 const isUnseenOrSame = (before, after) =>
   !after.isOpen || Object.keys(after).every((key) => after[key] === before[key]);
 

@@ -4,20 +4,20 @@ import { describeFailure, describeResult, drawResult, drawSketch, withUnit } fro
 import { LiveRegion } from './announcements';
 import { Answer } from './Answer';
 import { CrossSection } from './CrossSection';
+import { Givens } from './Givens';
 import { Notice } from './Notice';
 import { ReadingRow } from './ReadingRow';
 import { useReveal } from './RevealingScroll';
 
-const Readings = memo(function Readings({ readings }) {
-  return readings.map(({ key, ...reading }) => <ReadingRow key={key} {...reading} testID={`value-${key}`} />);
-});
+const Readings = ({ readings }) =>
+  readings.map(({ key, ...reading }) => <ReadingRow key={key} {...reading} testID={`value-${key}`} />);
 
-const remarkOf = ({ basis, regime }) => [basis, regime].filter(Boolean).join('. ');
+const remarksOf = ({ basis, regime }) => [basis, regime].filter(Boolean);
 
 function inSpeech(solved, failure) {
   if (!solved) return failure && `${failure.headline}. ${failure.detail}`;
   const { title, text, unit } = solved.answer;
-  return [`${title}: ${withUnit(text, unit)}`, remarkOf(solved), ...solved.notes].filter(Boolean).join('. ');
+  return [`${title}: ${withUnit(text, unit)}`, ...remarksOf(solved), ...solved.notes].join('. ');
 }
 
 /**
@@ -52,13 +52,18 @@ export const Outcome = memo(function Outcome({ structureType, calculation, decim
       <View ref={withDrawingRef} collapsable={false}>
         <LiveRegion ref={answerRef} announcement={inSpeech(solved, failure)}>
           {failure ? <Notice isError {...failure} /> : null}
-          {solved ? <Answer {...answer} remark={remarkOf(solved)} testID={`value-${key}`} /> : null}
+          {solved ? (
+            <Answer {...answer} remark={remarksOf(solved).join('\n')} testID={`value-${key}`} />
+          ) : null}
           {drawn ? <Readings readings={solved.highlights} /> : null}
           {drawn ? solved.notes.map((note) => <Notice key={note} detail={note} />) : null}
         </LiveRegion>
+        {drawn ? <Givens givens={solved.givens} /> : null}
         <CrossSection drawing={drawing} risesFor={drawn?.result} />
+        {/* The first detail comes into view too, to show that the list goes on. */}
+        {drawn ? <Readings readings={solved.details.slice(0, 1)} /> : null}
       </View>
-      {solved && third === result ? <Readings readings={solved.details} /> : null}
+      {solved && third === result ? <Readings readings={solved.details.slice(1)} /> : null}
     </>
   );
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { space } from '../styles/tokens';
 import { ruled } from './layout';
@@ -20,7 +21,7 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** A name, its second reading, and its value. */
-export function ReadingRow({ title, text, unit, second, testID }) {
+export const ReadingRow = memo(function ReadingRow({ title, text, unit, second, testID }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
@@ -40,4 +41,4 @@ export function ReadingRow({ title, text, unit, second, testID }) {
       )}
     </View>
   );
-}
+});

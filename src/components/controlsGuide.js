@@ -1,9 +1,12 @@
 const entry = (term, text) => ({ term, text });
 
-/** The Calculator's controls, for the Info page. The picker is listed only where the structure has one. */
+/** The Calculator's controls, for the Info page. Those that only some structures have are listed only there. */
 export const controlsOf = ({ variables }) =>
   [
-    entry('Solve for', 'Chooses the unknown. Your entries stay, and the result clears.'),
+    entry(
+      'Solve for',
+      'Chooses the unknown. Your entries stay, and the result clears. A result never becomes an entry: type it in to use it.',
+    ),
     entry(
       'Field colours',
       'Blue is required. Grey is optional, and shows its default if it has one. Green is the result. Red is invalid, and says what is allowed. The small figure is the same value read another way.',
@@ -20,6 +23,11 @@ export const controlsOf = ({ variables }) =>
       'Unit key',
       'Named for the field: in or mm, in² or mm², %, gpm or L/s. It reads the digits just typed in that unit and moves on. For 18 inches, type 18 and press in.',
     ),
+    variables.some((variable) => variable.alias) &&
+      entry(
+        'Depression key',
+        'Reads the digits just typed as the depression at the curb, in inches or mm, and fills in the gutter slope. It needs the cross slope and gutter width as inputs.',
+      ),
     entry('Next', 'Goes to the next required field.'),
     entry(
       'Calc',
@@ -35,6 +43,6 @@ export const controlsOf = ({ variables }) =>
     entry('Report', 'After Calc, previews a one-page PDF to e-mail or share.'),
     entry(
       'Keyboard, in a browser',
-      'Digits, point or comma, Backspace and Delete edit. Tab is Next, Enter is Calc, U is the unit key, the arrows reach every field, and Escape hides the pad.',
+      'Digits, point or comma, Backspace and Delete edit. Tab is Next, Enter is Calc, the arrows reach every field, and Escape hides the pad. Type the unit key’s name, as in 24in or 0.5%, or press U; D is the depression key. Fractions and thousands marks are refused.',
     ),
   ].filter(Boolean);

@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
-import { renderingStyles } from '../styles/rendering';
+import { pageStyle } from '../styles/page';
 import { size, space } from '../styles/tokens';
 import { Type } from './Type';
 
-export const Page = styled.View(({ theme }) => ({ ...renderingStyles.page, backgroundColor: theme.page }));
+export const Page = styled.View(({ theme }) => ({ ...pageStyle, backgroundColor: theme.page }));
 
 /** Keeps content to a readable width on a tablet or desktop. */
 export const columnStyle = { width: '100%', maxWidth: size.content, alignSelf: 'center' };

@@ -29,8 +29,8 @@ const OUTPUTS = [
     'The smallest standard pipe that is at least the solved diameter, from the list of the units in use at Calc.',
     highlight,
   ),
-  output('depth', 'Depth', 'y', 'length', 'The depth of water at its deepest point.'),
   output('velocity', 'Velocity', 'V', 'velocity', 'The mean velocity, Q/A.'),
+  output('depth', 'Depth', 'y', 'length', 'The depth of water at its deepest point.'),
   output('area', 'Flow area', 'A', 'area', 'The area of the water’s cross-section.'),
   output(
     'wettedPerimeter',

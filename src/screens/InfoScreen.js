@@ -20,6 +20,9 @@ import { selectCalculation } from '../store/calculatorSelectors';
 
 const CONVERSIONS = { term: 'Conversions', text: '1 ft = 0.3048 m\n1 cfs = 0.0283168 m³/s = 448.83 US gpm' };
 
+// A definition packs short formulas together to fit the report's one page.
+const onePerLine = (formulas) => formulas.replace(/; {2}/g, '\n');
+
 function constantEntries(structure) {
   const bySystem = UNIT_SYSTEMS.map((system) => describeConstants(structure, system));
   return bySystem[0].map(({ name }, index) => ({
@@ -44,7 +47,7 @@ export function InfoScreen({ navigation }) {
       <Header title="Info" subtitle={fullNameOf(structure)} onBack={navigation.goBack} />
       <ScrollPage>
         <CrossSection drawing={drawSketch(structureType)} />
-        <Passage heading="Formulas" entries={structure.formulas} />
+        <Passage heading="Formulas" entries={structure.formulas.map(onePerLine)} />
         <Passage heading="Variables" entries={variables} />
         <Passage heading="Outputs" entries={outputs} />
         <Passage heading="Constants" entries={[...constantEntries(structure), CONVERSIONS]} />

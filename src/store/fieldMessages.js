@@ -32,14 +32,18 @@ function keyHints(calculation, variable, isTyping) {
   const number = fromSI(calculation.inputs[key], unit);
   const digits = formatNumber(number, 0, { significant: 12 });
   const steps = isTyping ? 'press' : `type ${digits} and press`;
-  const hint = (label, value) =>
-    !problemsOf(calculation, { [key]: value })[key] && `For ${digits} ${label}, ${steps} the ${label} key.`;
+  const hint = (label, value, keyName = label) =>
+    !problemsOf(calculation, { [key]: value })[key] && `For ${digits} ${label}, ${steps} the ${keyName} key.`;
 
   function aliasHint() {
     const values = valuesOf(calculation);
     const [, aliasUnit] = unitsIn(calculation, alias);
     if (isAliasOpen(alias, values))
-      return hint(`${aliasUnit.label} of ${alias.name}`, alias.to(toSI(number, aliasUnit), values));
+      return hint(
+        `${aliasUnit.label} of ${alias.name}`,
+        alias.to(toSI(number, aliasUnit), values),
+        alias.name,
+      );
     const needs = alias.needs.map((needed) => variableIn(calculation, needed).symbol).join(' and ');
     return `The ${alias.name} key needs ${needs} as inputs.`;
   }

@@ -66,7 +66,9 @@ userTest(
     await inView(user, 'field-flow');
     await user.tap('key-calc');
     await inView(user, 'value-spread');
+    await user.sees(/^From Q.*Sw.*0\.016$/);
     await inView(user, 'cross-section');
+    await inView(user, 'value-velocity');
   },
   { viewport: SMALL_PHONE },
 );

@@ -100,6 +100,15 @@ describe('results in words', () => {
     expect(describeResult(pipe('diameter', inputs), 3).basis).toBe(basis);
   });
 
+  test('a result lists what it was calculated from', () => {
+    expect(describeResult(pipe('depth', { flow: 5, diameter: 2 }), 2).givens).toEqual([
+      'Q = 5.00 cfs',
+      'D = 2.00 ft',
+      'S = 1 %',
+      'n = 0.013',
+    ]);
+  });
+
   test('a sized pipe’s full flow names the diameter that it is for', () => {
     const { highlights } = describeResult(pipe('diameter', { flow: 12, slope: 0.005 }), 3);
     expect(highlights[0]).toMatchObject({ key: 'fullFlow', text: '12.000', second: 'at 21.5 in' });

@@ -115,7 +115,7 @@ describe('validation', () => {
     const gutter = openCalculator('gutterComposite', 'spread').at('gutterSlope').press('2');
     expect(gutter.field('gutterSlope').message).toContain('The depression key needs Sx and W as inputs.');
     gutter.at('crossSlope').press('2 unit').at('gutterWidth').press('2 next 2');
-    expect(gutter.field('gutterSlope').message).toMatch(/press the in of depression key.*press the % key/);
+    expect(gutter.field('gutterSlope').message).toMatch(/press the depression key.*press the % key/);
   });
 
   test('inches in a feet field keep their hint once left, and a near miss gets none', () => {

@@ -35,7 +35,20 @@ export function resultReader({ unitSystem, typedDigits, result }, decimals, sign
   });
 }
 
-/** A solved calculation in words and readings: { answer, basis, regime, highlights, details, notes }. */
+/** Every input in a few characters, slopes as percentages, for a screen too small to show the fields as well. */
+const givensOf = ({ variables }, inputs, reader) =>
+  variables
+    .filter(({ key, symbol }) => symbol && key in inputs)
+    .map((variable) => {
+      const value = inputs[variable.key];
+      const amount =
+        variable.dimension === 'slope'
+          ? reader.brief('slope', value, reader.digitsTyped(variable))
+          : reader.inWords(variable, value);
+      return `${variable.symbol} = ${amount}`;
+    });
+
+/** A solved calculation in words and readings: { answer, basis, regime, givens, highlights, details, notes }. */
 export function describeResult(calculation, decimals) {
   const { structureType, solveFor, result } = calculation;
   const structure = structureOf(structureType);
@@ -56,6 +69,7 @@ export function describeResult(calculation, decimals) {
     basis: isSizing ? sizingBasis(result, reader) : undefined,
     // The basis of a pipe sized full has said so already.
     regime: isSizing && result.inputs.depthRatio === 1 ? undefined : regimeOf(result.outputs),
+    givens: givensOf(structure, result.inputs, reader),
     highlights: others.filter((output) => output.isHighlight).map(readOutput),
     details: others.filter((output) => !output.isHighlight).map(readOutput),
     notes: [

@@ -1,0 +1,1 @@
+export const pageStyle = { flex: 1 };

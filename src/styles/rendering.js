@@ -1,1 +1,0 @@
-export const renderingStyles = { putAway: { display: 'none' }, page: { flex: 1 } };
