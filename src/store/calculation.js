@@ -75,6 +75,10 @@ export function setUnknown(calculation, solveFor) {
   if (solveFor === key) return;
   if (result?.status === 'solved' && key in inputs)
     calculation.passedOver = { key, value: result.outputs[key] };
+  // An input cannot follow an unknown, so it keeps the number that it shows.
+  for (const follower of Object.keys(calculation.aliasValues)) {
+    if (followsAlias(calculation, follower, solveFor)) delete calculation.aliasValues[follower];
+  }
   calculation.solveFor = solveFor;
   returnToDraft(calculation);
 }

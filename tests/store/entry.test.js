@@ -80,6 +80,12 @@ describe('the unit key', () => {
     expect(gutter.field('gutterSlope').second).toBe('10.3 %, 2 in depression');
   });
 
+  test('Sw stops following a depression once Sx is the unknown', () => {
+    const gutter = openCalculator('gutterComposite', 'spread').press('2 next 2 unit 1 unit 2 next 2 alias');
+    gutter.solveFor('crossSlope').at('gutterWidth').press('3');
+    expect(gutter.calculation().inputs.gutterSlope).toBeCloseTo(0.02 + 2 / 12 / 2, 14);
+  });
+
   test('a typed depression holds when Sx or W changes, and a typed Sw does too', async () => {
     const gutter = openCalculator('gutterComposite', 'spread').at('crossSlope').press('2 unit');
     const { record } = await gutter.at('gutterWidth').press('2 next 2 alias').save('Gutter');
