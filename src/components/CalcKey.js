@@ -5,7 +5,7 @@ const LONGEST_TAP_MS = 1000;
 
 /**
  * Acts as the finger lands, so the answer is drawn during the tap. Calc changes no entry, so a stray touch is harmless.
- * While another finger is down it waits for the lift, since that finger's digit must come first.
+ * While another finger is down it is an ordinary key, since that finger's digit must come first.
  */
 export const CalcKey = memo(function CalcKey({ isReady, onKey }) {
   const actedAt = useRef(0);

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
 /** Android's back button closes the pad before it leaves the screen, as it does a keyboard. */
-export function useDeviceKeys({ isActive, pad, onKey }) {
-  const isPadOpen = pad !== null;
+export function useDeviceKeys({ isActive, isPadOpen, onKey }) {
   useEffect(() => {
     if (!isActive || !isPadOpen) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -14,23 +14,21 @@ const PAD_KEYS = {
 };
 
 /** Every character goes to the field, which says so if it cannot read it. */
-function padKeyFor({ key, shiftKey }, { isUnitOn, isAliasOn }) {
+function padKeyFor({ key, shiftKey }) {
   if (key === 'Tab' && shiftKey) return 'previous';
-  if (isUnitOn && key.toLowerCase() === 'u') return 'unit';
-  if (isAliasOn && key.toLowerCase() === 'd') return 'alias';
   return PAD_KEYS[key] ?? (key.length === 1 ? key : undefined);
 }
 
-/** A keyboard works the open `pad`. With the pad closed, the browser's own keys apply. */
-export function useDeviceKeys({ isActive, pad, onKey }) {
+/** A keyboard works the open pad. With the pad closed, the browser's own keys apply. */
+export function useDeviceKeys({ isActive, isPadOpen, onKey }) {
   useEffect(() => {
     if (!isActive) return undefined;
     function onKeyDown(event) {
       if (event.ctrlKey || event.metaKey || event.altKey) return;
-      const key = padKeyFor(event, pad ?? {});
+      const key = padKeyFor(event);
       // Enter has no other use on the page itself, or on a choice that is already made.
       const isIdleEnter = key === 'enter' && event.target.matches('body, [aria-checked=true]');
-      if (!key || !(pad || isIdleEnter)) return;
+      if (!key || !(isPadOpen || isIdleEnter)) return;
       // The button that was last clicked still has the browser's focus, and must not take the key as well.
       event.preventDefault();
       event.stopPropagation();
@@ -39,5 +37,5 @@ export function useDeviceKeys({ isActive, pad, onKey }) {
     }
     window.addEventListener('keydown', onKeyDown, true);
     return () => window.removeEventListener('keydown', onKeyDown, true);
-  }, [isActive, pad, onKey]);
+  }, [isActive, isPadOpen, onKey]);
 }

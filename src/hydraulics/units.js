@@ -10,7 +10,7 @@ const inBothSystems = (...units) => ({ US: units, SI: units });
 
 // For each system: the unit that fields use, then the one behind the unit key and the second reading.
 const UNITS = {
-  length: { US: [unit('ft', FOOT), unit('in', INCH, '"')], SI: [unit('m'), unit('mm', 1e-3)] },
+  length: { US: [unit('ft', FOOT, "'"), unit('in', INCH, '"')], SI: [unit('m'), unit('mm', 1e-3)] },
   area: { US: [unit('ft²', FOOT ** 2), unit('in²', INCH ** 2)], SI: [unit('m²'), unit('mm²', 1e-6)] },
   flow: { US: [unit('cfs', FOOT ** 3), unit('gpm', US_GALLON / 60)], SI: [unit('m³/s'), unit('L/s', 1e-3)] },
   slope: { US: [unit('ft/ft'), unit('%', 0.01)], SI: [unit('m/m'), unit('%', 0.01)] },

@@ -10,7 +10,7 @@ import { selectDecimals } from '../store/settingsSlice';
 
 const LIMITS = { name: NAME_LENGTH, notes: NOTES_LENGTH };
 
-/** `onClose(unsent)` hands back a name and notes that were dismissed and not cancelled, to be offered again. */
+/** `onClose(unsent)` hands back text that was typed and then dismissed, not cancelled, to be offered again. */
 export function CalculatorSave({ unsent, onClose }) {
   const dispatch = useDispatch();
   const calculation = useSelector(selectCalculation);
@@ -18,7 +18,9 @@ export function CalculatorSave({ unsent, onClose }) {
   const { structureType, record } = calculation;
   const stored = useSelector((state) => state.saved.records.find(({ id }) => id === record?.id));
   const [openedAt] = useState(Date.now);
-  const fresh = { name: `${structureOf(structureType).name} ${formatDate(openedAt)}`, notes: '' };
+  const usual = record ?? { name: `${structureOf(structureType).name} ${formatDate(openedAt)}`, notes: '' };
+
+  const close = (left) => onClose(left?.name === usual.name && left.notes === usual.notes ? undefined : left);
 
   const save = (details) =>
     dispatch(saveCalculation({ calculation, ...details }))
@@ -27,11 +29,11 @@ export function CalculatorSave({ unsent, onClose }) {
 
   return (
     <SaveDialog
-      initial={unsent ?? record ?? fresh}
+      initial={unsent ?? usual}
       overwrites={stored ? { name: stored.name, outcome: outcomeOf(stored, decimals) } : undefined}
       limits={LIMITS}
       onSave={save}
-      onClose={onClose}
+      onClose={close}
     />
   );
 }

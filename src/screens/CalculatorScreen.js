@@ -11,6 +11,7 @@ import { Segments } from '../components/Segments';
 import { SolveForSelector } from '../components/SolveForSelector';
 import { useDeviceKeys } from '../components/useDeviceKeys';
 import { structureOf, UNIT_SYSTEMS } from '../hydraulics';
+import { isEdited } from '../services/record';
 import { selectCalculation, selectHasEntries, selectIsReady, selectPad } from '../store/calculatorSelectors';
 import { calculatorEvents as events } from '../store/calculatorSlice';
 import { chooseUnits, pressKey } from '../store/calculatorThunks';
@@ -28,18 +29,20 @@ const CalculatorKeys = memo(function CalculatorKeys({ isActive, onOpen }) {
   const canSave = useSelector(selectHasEntries);
   const canReport = useSelector((state) => selectCalculation(state).result?.status === 'solved');
   const onKey = useCallback((key) => dispatch(pressKey(key)), [dispatch]);
-  useDeviceKeys({ isActive, pad, onKey });
+  const isPadOpen = pad !== null;
+  useDeviceKeys({ isActive, isPadOpen, onKey });
 
   return (
-    <NumberPad {...pad} isOpen={pad !== null} isReady={isReady} onKey={onKey}>
+    <NumberPad {...pad} isOpen={isPadOpen} isReady={isReady} onKey={onKey}>
       <ActionBar {...{ canSave, canReport, onOpen }} />
     </NumberPad>
   );
 });
 
 function selectChoices(state) {
-  const { structureType, solveFor, unitSystem, record } = selectCalculation(state);
-  const savedName = record?.isEdited ? `Edited from ${record.name}` : record?.name;
+  const calculation = selectCalculation(state);
+  const { structureType, solveFor, unitSystem, record } = calculation;
+  const savedName = isEdited(calculation) ? `Edited from ${record.name}` : record?.name;
   return { structure: structureOf(structureType), solveFor, unitSystem, savedName };
 }
 

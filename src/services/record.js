@@ -7,11 +7,30 @@ export const NOTES_LENGTH = 500;
 const pick = (map, keys) =>
   Object.fromEntries(keys.filter((key) => key in map).map((key) => [key, map[key]]));
 
-export const linkTo = ({ id, name, notes = '', createdAt }) => ({ id, name, notes, createdAt });
+const inputKeys = ({ structureType, solveFor }) =>
+  inputsOf(structureOf(structureType), solveFor).map(({ key }) => key);
+
+const enteredIn = ({ inputs, defaulted = [] }) =>
+  pick(
+    inputs,
+    Object.keys(inputs).filter((key) => !defaulted.includes(key)),
+  );
+
+const fingerprint = (calculation, inputs) =>
+  JSON.stringify([calculation.solveFor, pick(inputs, inputKeys(calculation))]);
+
+/** What a calculation remembers of the record that it was saved as. */
+export function linkTo(record) {
+  const { id, name, notes = '', createdAt } = record;
+  return { id, name, notes, createdAt, entries: fingerprint(record, enteredIn(record)) };
+}
+
+export const isEdited = (calculation) =>
+  Boolean(calculation.record) && calculation.record.entries !== fingerprint(calculation, calculation.inputs);
 
 export function recordFrom(calculation, identity) {
   const { structureType, solveFor, unitSystem, inputs, typedDigits, aliasValues, result } = calculation;
-  const keys = inputsOf(structureOf(structureType), solveFor).map(({ key }) => key);
+  const keys = inputKeys(calculation);
   const frozen = result?.inputs ?? {};
   return {
     ...identity,
@@ -50,21 +69,12 @@ function resultFrom({
 
 /** The calculation exactly as it was saved. Nothing is solved again. */
 export function calculationFrom(record) {
-  const {
-    structureType,
-    solveFor,
-    unitSystem,
-    inputs,
-    defaulted = [],
-    typedDigits = {},
-    aliasValues = {},
-  } = record;
-  const entered = Object.keys(inputs).filter((key) => !defaulted.includes(key));
+  const { structureType, solveFor, unitSystem, typedDigits = {}, aliasValues = {} } = record;
   return {
     structureType,
     solveFor,
     unitSystem,
-    inputs: pick(inputs, entered),
+    inputs: enteredIn(record),
     typedDigits,
     aliasValues,
     result: resultFrom(record),

@@ -65,11 +65,6 @@ function forget(calculation, key) {
   if (calculation.passedOver?.key === key) calculation.passedOver = null;
 }
 
-function returnToDraft(calculation) {
-  calculation.result = null;
-  if (calculation.record) calculation.record.isEdited = true;
-}
-
 export function setUnknown(calculation, solveFor) {
   const { solveFor: key, inputs, result } = calculation;
   if (solveFor === key) return;
@@ -80,7 +75,7 @@ export function setUnknown(calculation, solveFor) {
     if (followsAlias(calculation, follower, solveFor)) delete calculation.aliasValues[follower];
   }
   calculation.solveFor = solveFor;
-  returnToDraft(calculation);
+  calculation.result = null;
 }
 
 /** Sets or, with no value, empties an input, which drops the result. The rest says how it was typed. */
@@ -90,7 +85,7 @@ export function setInput(calculation, key, { value, digits, aliasValue, unreadab
   const others = variables.filter((variable) => variable.key !== key && variable.key in inputs);
   const unitsBefore = others.map((variable) => unitsIn(calculation, variable)[0]);
 
-  returnToDraft(calculation);
+  calculation.result = null;
   forget(calculation, key);
   if (value !== undefined) inputs[key] = value;
   if (digits) typedDigits[key] = { unitSystem, digits };

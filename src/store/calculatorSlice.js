@@ -1,19 +1,17 @@
 import { createSlice, current, original } from '@reduxjs/toolkit';
-import { countDigits, createReader, isAliasOpen, solve, toSI } from '../hydraulics';
+import { solve } from '../hydraulics';
 import { calculationFrom, linkTo } from '../services/record';
+import { editableKeys, firstEmptyKey, isReady, newCalculation, setUnknown } from './calculation';
 import {
-  editableKeys,
-  firstEmptyKey,
-  isReady,
-  isRequired,
-  newCalculation,
-  setInput,
-  setUnknown,
-  unitsIn,
-  valuesOf,
-  variableIn,
-} from './calculation';
-import { isReadable, justTyped, numberIn, spelledUnit, textAfterKey, withoutPadding } from './numberEntry';
+  edit,
+  focus,
+  focusRequired,
+  moveFocus,
+  onScreen,
+  readAsAlias,
+  readAsUnit,
+  typeKey,
+} from './fieldEditing';
 import { saveCalculation } from './savedSlice';
 
 // A reopened record has a place of its own, so it never replaces what was typed for its structure.
@@ -25,63 +23,16 @@ const initialState = {
   focusKey: null,
   // { text, isTyped } for the focused field. `isTyped` is false until a digit or decimal mark is typed.
   entry: null,
-  // A spelled unit moves on, and the Tab that follows it by habit must not skip a field.
+  // A unit typed on a keyboard moves on. A Tab or full stop that follows by habit must leave the next field alone.
   hasJustMoved: false,
   beforeClear: null,
 };
-
-const onScreen = (state) => state.calculations[state.place];
-
-function focus(state, key) {
-  state.focusKey = key;
-  state.entry = null;
-  state.hasJustMoved = false;
-}
 
 function show(state, place, calculation) {
   state.place = place;
   state.calculations[place] = calculation;
   state.beforeClear = null;
   focus(state, firstEmptyKey(calculation));
-}
-
-function edit(state, key, typed) {
-  state.beforeClear = null;
-  state.hasJustMoved = false;
-  setInput(onScreen(state), key, typed);
-}
-
-const focusedUnits = (state) => unitsIn(onScreen(state), variableIn(onScreen(state), state.focusKey));
-
-function enterText(state, text, unit) {
-  const number = numberIn(text);
-  edit(
-    state,
-    state.focusKey,
-    number === undefined
-      ? { unreadable: !isReadable(text) && text }
-      : { value: toSI(number, unit), digits: countDigits(text) },
-  );
-}
-
-/** Moves by `step` through the fields, wrapping round, to the first that is wanted. */
-function moveFocus(state, step, isWanted) {
-  const keys = editableKeys(onScreen(state));
-  if (step < 0) keys.reverse();
-  const after = keys.indexOf(state.focusKey) + 1;
-  focus(state, [...keys.slice(after), ...keys.slice(0, after)].find(isWanted));
-}
-
-const focusRequired = (state, step) => moveFocus(state, step, (key) => isRequired(onScreen(state), key));
-
-function textToEdit(state, key, decimals) {
-  if (state.entry) return state.entry.text;
-  if (key !== 'backspace' && key !== 'clear') return '';
-  const calculation = onScreen(state);
-  if (state.focusKey in calculation.unreadable) return calculation.unreadable[state.focusKey];
-  const reader = createReader({ ...calculation, decimals, values: calculation.inputs });
-  const variable = variableIn(calculation, state.focusKey);
-  return withoutPadding(reader.read(variable, calculation.inputs[variable.key]).text);
 }
 
 const slice = createSlice({
@@ -123,36 +74,15 @@ const slice = createSlice({
     arrowPressed: (state, { payload: step }) => moveFocus(state, step, () => true),
 
     keyPressed(state, { payload: { key, decimals } }) {
-      if (!state.focusKey) return;
-      const before = textToEdit(state, key, decimals);
-      const text = textAfterKey(before, key);
-      if (text === before) return;
-      state.entry = { text, isTyped: /^(\d|point|,)$/.test(key) || Boolean(state.entry?.isTyped) };
-      const [unit, keyUnit] = focusedUnits(state);
-      const spelled = spelledUnit(state.entry, keyUnit);
-      if (!spelled?.isComplete) return enterText(state, text, unit);
-      enterText(state, spelled.digits, keyUnit);
-      focusRequired(state, 1);
-      state.hasJustMoved = true;
+      if (state.focusKey) typeKey(state, key, decimals);
     },
 
     unitKeyPressed(state) {
-      if (justTyped(state.entry) === undefined) return;
-      const [, keyUnit] = focusedUnits(state);
-      if (!keyUnit) return;
-      enterText(state, state.entry.text, keyUnit);
-      focusRequired(state, 1);
+      readAsUnit(state);
     },
 
     aliasKeyPressed(state) {
-      const number = justTyped(state.entry);
-      if (number === undefined) return;
-      const { alias } = variableIn(onScreen(state), state.focusKey);
-      const values = valuesOf(onScreen(state));
-      if (!alias || !isAliasOpen(alias, values)) return;
-      const aliasValue = toSI(number, unitsIn(onScreen(state), alias)[1]);
-      edit(state, state.focusKey, { value: alias.to(aliasValue, values), aliasValue });
-      focusRequired(state, 1);
+      readAsAlias(state);
     },
 
     materialPicked(state, { payload: { key, value } }) {

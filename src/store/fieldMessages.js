@@ -12,7 +12,7 @@ export function problemsToShow(calculation, focusKey, entry) {
   const variable = variableIn(calculation, focusKey);
   const [unit, keyUnit] = unitsIn(calculation, variable);
   if (numberIn(entry.text) === undefined)
-    return only(([key]) => key !== focusKey || !spelledUnit(entry, keyUnit));
+    return only(([key]) => key !== focusKey || ![unit, keyUnit].some((named) => spelledUnit(entry, named)));
 
   const reach = toSI(furthestReach(entry.text), unit);
   const furthest = Math.max(calculation.inputs[focusKey], Math.min(reach, variable.max));

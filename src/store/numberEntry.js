@@ -33,11 +33,13 @@ export const numberIn = (text) => (isReadable(text) && /\d/.test(text) ? Number(
 /** The number that a unit key may convert: one just typed, never an old value. */
 export const justTyped = (entry) => (entry?.isTyped ? numberIn(entry.text) : undefined);
 
-/** For a number followed by a unit's name or the start of it, as in "24 in" or "24i": { digits, isComplete }. */
+/** For a number followed by a unit's name or the start of it, as in "24 in", "3in2" or "24i": { digits, isComplete }. */
 export function spelledUnit({ text, isTyped }, unit) {
   const [, digits, suffix] = text.toLowerCase().match(/^([\d.,]* ?)(.*)$/);
   if (!unit || !suffix || justTyped({ text: digits, isTyped }) === undefined) return undefined;
-  const name = [unit.label.toLowerCase(), unit.mark].find((spelling) => spelling?.startsWith(suffix));
+  const name = [unit.label.normalize('NFKC').toLowerCase(), unit.mark].find((spelling) =>
+    spelling?.startsWith(suffix),
+  );
   return name && { digits, isComplete: name === suffix };
 }
 

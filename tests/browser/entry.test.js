@@ -129,7 +129,7 @@ userTest(
     const [three, calc] = [await thumbOn(3), await thumbOn('calc', 10)];
     await touch('touchStart', three);
     await touch('touchStart', three, calc);
-    await touch('touchEnd', three);
+    await touch('touchEnd', calc);
     await touch('touchEnd');
     assert.equal(await user.value('flow'), '11.311');
 

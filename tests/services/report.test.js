@@ -1,6 +1,7 @@
 import { createPdf, PDF_TIMEOUT_MS } from '../../src/services/report/createPdf';
 import { reportHtml } from '../../src/services/report/reportHtml';
 import { buildReport } from '../../src/services/report/reportModel';
+import { halfFullPipe } from '../support/calculator';
 import { ALL_CALCULATIONS, example } from '../support/examples';
 import { byHand } from '../support/handFormulas';
 import { relativeError, solvedCalculation } from '../support/solving';
@@ -36,12 +37,14 @@ test('after a toggle it prints the constants and the numbers that Calc used', ()
   );
 });
 
-test('a saved name over edited numbers is marked', () => {
-  const marks = (isEdited) =>
-    reportOf({ ...pipe, record: { name: 'A', isEdited } })
-      .facts.join()
-      .includes('changed');
-  expect([marks(undefined), marks(true)]).toEqual([false, true]);
+test('a saved name is marked only over numbers that differ from the saved ones', async () => {
+  const saved = halfFullPipe();
+  await saved.save('A');
+  const isMarked = () => reportOf(saved.press('calc').calculation()).facts.join().includes('changed');
+  saved.solveFor('depth').solveFor('flow').at('depth').press('12 unit');
+  expect(isMarked()).toBe(false);
+  saved.at('depth').press('.5');
+  expect(isMarked()).toBe(true);
 });
 
 test('names and notes stay text', () => {

@@ -1,8 +1,12 @@
+import fc from 'fast-check';
+import { structureOf } from '../../src/hydraulics';
+import { SEEDED } from '../support/arbitraries';
 import { halfFullPipe, openCalculator } from '../support/calculator';
+import { example, STRUCTURE_TYPES } from '../support/examples';
 
 beforeEach(resetDevice);
 
-test.each(['3/4', "2'6", '2\'6"', '5e-4', '1 1/2', '2 6', '1,200.5', '1,2,3', '2ft'])(
+test.each(['3/4', "2'6", '2\'6"', '5e-4', '1 1/2', '2 6', '1,200.5', '1,2,3', '2yd', '2 ft 6'])(
   '%s is refused, and stays on screen to be mended',
   (text) => {
     const pipe = halfFullPipe().at('diameter').type(text).press('next calc');
@@ -34,6 +38,8 @@ test.each([
   ['1,2500', '1.2500'],
   ['2 ', '2.000'],
   [' x2', '2.000'],
+  ['2 ft', '2.000'],
+  ["2'", '2.000'],
 ])('"%s" is %s', (text, shown) => {
   expect(openCalculator('circularPipe').type(text).press('next').field('depth').text).toBe(shown);
 });
@@ -56,8 +62,27 @@ test.each([
   expect(pipe.focusedKey()).not.toBe(key);
 });
 
-test('Tab after a spelled unit skips no field', () => {
-  const pipe = openCalculator('circularPipe').type('12in').press('next');
+test('a field’s own unit may be typed, and m may go on to be mm', () => {
+  const pipe = openCalculator('circularPipe', 'diameter').units('SI');
+  pipe.type('2 m3/s').at('depthRatio').type('80%').press('next');
+  expect(pipe.calculation().inputs).toEqual({ flow: 2, depthRatio: 0.8 });
+  expect(pipe.at('depth').type('5m').calculation().inputs.depth).toBe(5);
+  expect(pipe.type('m').calculation().inputs.depth).toBe(0.005);
+});
+
+test.each(['6 in.', '6in, ', '6 inches'])('"%s" leaves the next field alone', (text) => {
+  const pipe = halfFullPipe().at('depth').type(text).press('enter');
+  expect([pipe.field('depth').text, pipe.field('diameter').text]).toEqual(['0.500', '2.000']);
+});
+
+test('D is the depression key', () => {
+  const gutter = openCalculator('gutterComposite').type('2%1%9').press('next').type('2').press('next');
+  expect(gutter.type('2d').press('next').focusedKey()).toBe('n');
+  expect(gutter.field('gutterSlope').second).toContain('2 in depression');
+});
+
+test.each(['12in', '12u'])('Tab after %s skips no field', (text) => {
+  const pipe = openCalculator('circularPipe').type(text).press('next');
   expect([pipe.focusedKey(), pipe.press('next').focusedKey()]).toEqual(['diameter', 'slope']);
 });
 
@@ -66,3 +91,34 @@ test('a spelled unit never converts an old value', () => {
   expect(pipe.calculation().result.status).toBe('solved');
   expect(pipe.press('<').type('%').field('slope').role).toBe('invalid');
 });
+
+test.each(STRUCTURE_TYPES)(
+  '%s: after any keys, Calc either solves or some field says why not',
+  (structureType) => {
+    const step = fc.oneof(
+      fc.constantFrom(...'0125.,-/ %ud', 'in', 'm').map((text) => (calculator) => calculator.type(text)),
+      fc
+        .constantFrom('next', '<', 'unit', 'down', 'enter')
+        .map((key) => (calculator) => calculator.press(key)),
+      fc
+        .constantFrom(...Object.keys(structureOf(structureType).unknowns))
+        .map((key) => (calculator) => calculator.solveFor(key)),
+    );
+    fc.assert(
+      fc.property(fc.array(step, { minLength: 10, maxLength: 30 }), (steps) => {
+        const calculator = openCalculator(structureType);
+        Object.entries(example(structureType, 'flow').inputs).forEach(([key, value]) =>
+          calculator.at(key).press(String(value)),
+        );
+        for (const take of steps)
+          expect(JSON.stringify(take(calculator).fields())).not.toMatch(/NaN|Infinity|undefined/);
+        const isBlocked = calculator
+          .press('hide calc')
+          .fields()
+          .some(({ role, text }) => role === 'invalid' || (role === 'required' && !text));
+        expect(calculator.calculation().result === null).toBe(isBlocked);
+      }),
+      { ...SEEDED, numRuns: 15 },
+    );
+  },
+);

@@ -10,6 +10,7 @@ import {
   withUnit,
 } from '../../hydraulics';
 import { formatDate } from '../dates';
+import { isEdited } from '../record';
 
 // Enough for a hand check to agree with the answer to its last digit.
 const INPUT_DIGITS = 6;
@@ -69,7 +70,7 @@ export function buildReport(calculation, decimals, time) {
     facts: [
       `${fullNameOf(structure)}, solved for ${answer.title}`,
       `${formatDate(time)}  ·  ${UNIT_SYSTEM_NAMES[unitSystem]} units`,
-      ...(record?.isEdited ? ['The inputs have changed since this name and its notes were saved.'] : []),
+      ...(isEdited(calculation) ? ['The inputs have changed since this name and its notes were saved.'] : []),
     ],
     answer: { ...row(answer), second: [answer.second, basis, regime].filter(Boolean).join('  ·  ') },
     tables: [
