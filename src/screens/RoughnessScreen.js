@@ -62,7 +62,7 @@ export function RoughnessScreen({ navigation, route }) {
                 <Type>{NO_MATCH}</Type>
               ) : (
                 <Type variant="small" soft>
-                  {['Sources', ...MATERIAL_SOURCES].join('\n')}
+                  {['Sources', ...MATERIAL_SOURCES].join('\n\n')}
                 </Type>
               )}
             </Padded>

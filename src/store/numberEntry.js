@@ -13,7 +13,7 @@ export function textAfterKey(text, key) {
   if (key === 'backspace') return text.slice(0, -1);
   if (key === 'sign') return sign ? digits : `-${digits}`;
   if (text.length >= MOST_CHARACTERS) return text;
-  if (key === 'point') return digits.includes('.') ? text : `${sign}${digits || '0'}.`;
+  if (key === 'point') return digits.endsWith('.') ? text : `${sign}${digits || '0'}.`;
   if (key === ',') return `${sign}${digits || '0'},`;
   // Dropping a stray character inside a number would join 3/4 into 34. Before one, it can do no harm.
   if (!/\d/.test(key)) return text || key === '-' ? text + key : text;

@@ -11,7 +11,7 @@ describe('number entry', () => {
   test.each([
     ['a digit appends', '1', '2', '12'],
     ['a leading point gains a zero', '', 'point', '0.'],
-    ['a second point is ignored', '1.5', 'point', '1.5'],
+    ['a doubled point counts once', '1.', 'point', '1.'],
     ['a leading zero gives way', '0', '7', '7'],
     ['zeros after the point stay', '0.0', '0', '0.00'],
     ['a thirteenth digit is ignored', '123456.789012', '3', '123456.789012'],

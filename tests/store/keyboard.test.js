@@ -6,15 +6,25 @@ import { example, STRUCTURE_TYPES } from '../support/examples';
 
 beforeEach(resetDevice);
 
-test.each(['3/4', "2'6", '2\'6"', '5e-4', '1 1/2', '2 6', '1,200.5', '1,2,3', '2yd', '2 ft 6'])(
-  '%s is refused, and stays on screen to be mended',
-  (text) => {
-    const pipe = halfFullPipe().at('diameter').type(text).press('next calc');
-    expect(pipe.field('diameter')).toMatchObject({ text, role: 'invalid', second: '' });
-    expect(pipe.field('diameter').message).toContain('not a plain number');
-    expect(pipe.calculation().result).toBeNull();
-  },
-);
+test.each([
+  '3/4',
+  "2'6",
+  '2\'6"',
+  '5e-4',
+  '1 1/2',
+  '2 6',
+  '1,200.5',
+  '1,2,3',
+  '1.5.2',
+  '0.5.013',
+  '2yd',
+  '2 ft 6',
+])('%s is refused, and stays on screen to be mended', (text) => {
+  const pipe = halfFullPipe().at('diameter').type(text).press('next calc');
+  expect(pipe.field('diameter')).toMatchObject({ text, role: 'invalid', second: '' });
+  expect(pipe.field('diameter').message).toContain('not a plain number');
+  expect(pipe.calculation().result).toBeNull();
+});
 
 test('backspace mends refused text, even after the field was left', () => {
   const pipe = halfFullPipe().at('diameter').type('3/').press('next').at('diameter').press('< calc');
