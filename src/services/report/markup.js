@@ -8,7 +8,7 @@ class Markup {
 
 function sourceOf(value) {
   if (Array.isArray(value)) return value.map(sourceOf).join('');
-  return value instanceof Markup ? value.source : escapeHtml(value);
+  return value instanceof Markup ? value.source : escapeHtml(value ?? '');
 }
 
 /** A template tag that escapes every value except other markup, so typed text can only ever be text. */

@@ -1,107 +1,118 @@
-import { jsPDF } from 'jspdf';
-import { svg2pdf } from 'svg2pdf.js';
-import regularUrl from '../../../assets/fonts/IBMPlexSans-Regular.ttf';
-import strongUrl from '../../../assets/fonts/IBMPlexSans-SemiBold.ttf';
+import pdfMake from 'pdfmake/build/pdfmake';
 import { lightTheme as colours } from '../../styles/themes';
-import { font } from '../../styles/tokens';
 import { drawingSvg } from './drawingSvg';
+import { FONT_URLS } from './pdfFonts.web';
+import { tableColumns } from './tableColumns';
+
+const FONT = 'IBM Plex Sans';
+pdfMake.setFonts({ [FONT]: FONT_URLS });
 
 // US Letter, in points.
-const LEFT = 44;
-const RIGHT = 568;
-const TOP = 40;
+const PAGE = { width: 612, height: 792 };
+const MARGIN = { side: 44, end: 38 };
+const WIDTH = PAGE.width - 2 * MARGIN.side;
 const COLUMN = 250;
-const BODY_SIZE = 8.5;
-const LEADING = 1.35;
-const ROW_HEIGHT = 16;
+const MOST_DRAWING_HEIGHT = 130;
 
-async function embedFont(pdf, name, url) {
-  const bytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
-  pdf.addFileToVFS(name, Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-  pdf.addFont(name, name, 'normal');
+const STYLES = {
+  title: { fontSize: 16, bold: true },
+  heading: { fontSize: 10, bold: true, margin: [0, 6, 0, 1] },
+  summary: { fontSize: 10 },
+  answer: { fontSize: 22, bold: true, color: colours.roles.result.ink },
+  failure: { fontSize: 13, bold: true, color: colours.roles.invalid.ink, margin: [0, 2] },
+  soft: { fontSize: 7.5, color: colours.softInk },
+};
+
+const RULED_ROWS = {
+  hLineWidth: (line) => (line === 0 ? 0 : 0.5),
+  hLineColor: () => colours.rule,
+  vLineWidth: () => 0,
+  paddingLeft: (column) => (column === 0 ? 0 : 8),
+  paddingRight: () => 0,
+  paddingTop: () => 1,
+  paddingBottom: () => 1,
+};
+
+const sideBySide = (stacks) => ({
+  columns: stacks.map((stack) => ({ stack, width: COLUMN })),
+  columnGap: WIDTH - 2 * COLUMN,
+});
+
+const masthead = ({ title, facts }) => [
+  { text: title, style: 'title' },
+  ...facts,
+  {
+    canvas: [{ type: 'line', x1: 0, y1: 0, x2: WIDTH, y2: 0, lineWidth: 1.5, lineColor: colours.cover }],
+    margin: [0, 5],
+  },
+];
+
+function summary({ answer, drawing }) {
+  const words = {
+    stack: [
+      answer.title,
+      { text: answer.value, style: answer.isFailure ? 'failure' : 'answer' },
+      answer.second,
+    ],
+    style: 'summary',
+  };
+  if (!drawing) return words;
+  return sideBySide([
+    [{ ...words, marginTop: MOST_DRAWING_HEIGHT / 4 }],
+    [
+      { svg: drawingSvg(drawing, FONT).source, fit: [COLUMN, MOST_DRAWING_HEIGHT], alignment: 'center' },
+      { text: drawing.caption, style: 'soft', alignment: 'center' },
+    ],
+  ]);
 }
 
-/** jsPDF silently drops a character that the font lacks, which would change a name unseen. */
-function printable(pdf, text) {
-  const { metadata } = pdf.getFont();
-  const inFont = (character) => (metadata.characterToGlyph(character.codePointAt(0)) ? character : '\ufffd');
-  return Array.from(text.normalize('NFC').replace(/\s/g, ' '), inFont).join('');
+const tableRow = ({ title, value, second }) => [
+  title,
+  { text: value, bold: true, alignment: 'right' },
+  { text: second ?? '', style: 'soft', alignment: 'right', marginTop: 1 },
+];
+
+const table = ({ heading, rows }) => [
+  { text: heading, style: 'heading' },
+  {
+    table: { widths: ['*', 'auto', 'auto'], body: rows.map(tableRow), dontBreakRows: true },
+    layout: RULED_ROWS,
+  },
+];
+
+function passage({ heading, lines }) {
+  // pdfmake gives empty text no height.
+  const paragraphs = lines.map((line) => ({ text: line || ' ', preserveLeadingSpaces: true }));
+  const opening = {
+    stack: [{ text: heading, style: 'heading' }, ...paragraphs.slice(0, 1)],
+    unbreakable: true,
+  };
+  return [opening, ...paragraphs.slice(1)];
 }
 
-/** Writes wrapped text from `y` down, and gives the y below it. */
-function write(
-  pdf,
-  text,
-  y,
-  { x = LEFT, width = RIGHT - LEFT, size = BODY_SIZE, isStrong, colour, align } = {},
-) {
-  pdf.setFont(isStrong ? font.strong : font.regular);
-  pdf.setFontSize(size).setTextColor(colour ?? colours.ink);
-  const lines = pdf.splitTextToSize(printable(pdf, text), width);
-  pdf.text(lines, x, y, { align, baseline: 'top', lineHeightFactor: LEADING });
-  return y + lines.length * size * LEADING;
-}
+const pageNumber = (page, pages) => ({
+  text: pages > 1 ? `Page ${page} of ${pages}` : '',
+  style: 'soft',
+  alignment: 'right',
+  margin: [MARGIN.side, 3],
+});
 
-const writeLines = (pdf, lines, top) => lines.reduce((y, line) => write(pdf, line, y), top);
-
-const writeHeading = (pdf, heading, y, x) => write(pdf, heading, y + 9, { x, size: 10, isStrong: true }) + 2;
-
-function writeTable(pdf, { heading, rows }, top, x) {
-  return rows.reduce(
-    (y, { title, value, second }) => {
-      const right = x + COLUMN;
-      const bottom = Math.max(
-        write(pdf, title, y + 4.5, { x, width: 105 }),
-        write(pdf, value, y + 4.5, { x: right - 68, width: 78, isStrong: true, align: 'right' }),
-        write(pdf, second, y + 4.5, {
-          x: right,
-          width: 64,
-          size: 7.5,
-          colour: colours.softInk,
-          align: 'right',
-        }),
-        y + ROW_HEIGHT,
-      );
-      pdf.setDrawColor(colours.rule).setLineWidth(0.5).line(x, bottom, right, bottom);
-      return bottom;
-    },
-    writeHeading(pdf, heading, top, x),
-  );
-}
-
-async function writeSummary(pdf, { answer, drawing }, top) {
-  const x = RIGHT - COLUMN;
-  const height = (COLUMN * drawing.height) / drawing.width;
-  const svg = new DOMParser().parseFromString(drawingSvg(drawing, font.regular).source, 'image/svg+xml');
-  await svg2pdf(svg.documentElement, pdf, { x, y: top, width: COLUMN, height });
-
-  let y = write(pdf, answer.title, top + height / 3, { size: 10 });
-  y = write(pdf, answer.value, y, {
-    width: COLUMN,
-    size: 22,
-    isStrong: true,
-    colour: colours.roles.result.ink,
-  });
-  write(pdf, answer.second, y, { width: COLUMN, size: 10 });
-  return write(pdf, drawing.caption, top + height, {
-    x: x + COLUMN / 2,
-    colour: colours.softInk,
-    align: 'center',
-  });
-}
-
-/** The report as a one-page PDF, with its text as text. */
-export async function typesetReport(report) {
-  const pdf = new jsPDF({ unit: 'pt', format: 'letter', compress: true, putOnlyUsedFonts: true });
-  await Promise.all([embedFont(pdf, font.regular, regularUrl), embedFont(pdf, font.strong, strongUrl)]);
-  pdf.setProperties({ title: report.title });
-
-  let y = writeLines(pdf, report.facts, write(pdf, report.title, TOP, { size: 16, isStrong: true })) + 5;
-  pdf.setDrawColor(colours.cover).setLineWidth(1.5).line(LEFT, y, RIGHT, y);
-  y = await writeSummary(pdf, report, y + 6);
-
-  const [inputs, outputs] = report.tables;
-  y = Math.max(writeTable(pdf, inputs, y, LEFT), writeTable(pdf, outputs, y, RIGHT - COLUMN));
-  for (const { heading, lines } of report.passages) y = writeLines(pdf, lines, writeHeading(pdf, heading, y));
-  return pdf.output('blob');
-}
+/** The report as a PDF Blob, with its text as text. */
+export const typesetReport = (report) =>
+  pdfMake
+    .createPdf({
+      info: { title: report.title },
+      language: 'en',
+      pageSize: PAGE,
+      pageMargins: [MARGIN.side, MARGIN.end],
+      defaultStyle: { font: FONT, fontSize: 8.5, color: colours.ink },
+      styles: STYLES,
+      content: [
+        masthead(report),
+        summary(report),
+        sideBySide(tableColumns(report.tables).map((tables) => tables.map(table))),
+        ...report.passages.map(passage),
+      ],
+      footer: pageNumber,
+    })
+    .getBlob();
