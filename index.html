@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Hydraulic Calculator</title>
     <link rel="icon" href="/assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
   </head>
   <body>
     <main id="root"></main>

@@ -17,7 +17,14 @@ if (!Number.isInteger(port) || port < 0 || port > 65535) {
 }
 
 const server = createServer(
-  sirv(fileURLToPath(new URL('../dist', import.meta.url)), { etag: true, maxAge: 0 }),
+  sirv(fileURLToPath(new URL('../dist', import.meta.url)), {
+    // Looks each file up when it is asked for, so that a rebuild needs no restart.
+    dev: true,
+    etag: true,
+    // A screen's path gets the app. A deeper one does not, since the page names its files by relative paths.
+    single: true,
+    ignores: '^/.*/',
+  }),
 );
 server.on('error', (error) => fail(`${error.message}. Set PORT to use another port.`));
 server.listen(port, HOST, () => {

@@ -1,4 +1,4 @@
-// Redraws the phones' launcher icons from assets/icon.svg.
+// Redraws the phones' and the browser's home-screen icons from assets/icon.svg.
 import { readFileSync } from 'node:fs';
 import { launchChromium } from '../tests/support/browser.js';
 
@@ -10,6 +10,10 @@ const icons = [
     { path: `android/app/src/main/res/mipmap-${density}/ic_launcher.png`, size, radius: 16 },
     { path: `android/app/src/main/res/mipmap-${density}/ic_launcher_round.png`, size, radius: 50 },
   ]),
+  { path: 'public/icon-192.png', size: 192, radius: 16 },
+  { path: 'public/icon-512.png', size: 512, radius: 16 },
+  { path: 'public/icon-maskable-512.png', size: 512, radius: 0 },
+  { path: 'public/apple-touch-icon.png', size: 180, radius: 0 },
 ];
 
 const svg = readFileSync('assets/icon.svg', 'utf8');

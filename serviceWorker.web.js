@@ -1,0 +1,35 @@
+import { clientsClaim } from 'workbox-core';
+import { PrecacheController, PrecacheRoute } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+// One segment with no extension, as in bin/serve.js.
+const SCREEN_PATH = new RegExp(`^${new URL(self.registration.scope).pathname}[^/.?]*(\\?|$)`);
+
+// A new build takes over as soon as it is stored, and pages meet it when they next load.
+const precache = new PrecacheController();
+precache.addToCacheList(self.__WB_MANIFEST);
+self.addEventListener('install', precache.install);
+self.skipWaiting();
+clientsClaim();
+
+/**
+ * Workbox would delete the earlier build on taking over, while a page that runs it has yet to load its PDF code.
+ * So that waits for a start with no page open, and with no later build on its way into the same cache.
+ */
+async function deleteUnusedBuilds(event) {
+  const pages = await self.clients.matchAll({ includeUncontrolled: true });
+  const isOnlyPage = pages.every(({ id }) => id === event.resultingClientId);
+  const { installing, waiting } = self.registration;
+  if (isOnlyPage && !installing && !waiting) await precache.activate(event);
+}
+
+self.addEventListener('fetch', (event) => {
+  if (event.request.mode === 'navigate') event.waitUntil(deleteUnusedBuilds(event));
+});
+
+registerRoute(new PrecacheRoute(precache));
+registerRoute(
+  new NavigationRoute(precache.createHandlerBoundToURL('index.html'), { allowlist: [SCREEN_PATH] }),
+);
+// An asset is named by its content, so an earlier build's copy is never stale.
+registerRoute(/\/assets\//, async ({ request }) => (await caches.match(request)) ?? fetch(request));
