@@ -7,6 +7,11 @@ const freshDevice = () => ({
   storage: new Map(),
   failsToRead: false,
   failsToWrite: () => false,
+  oldStorage: new Map(),
+  oldFailsToList: false,
+  oldFailsToRead: () => false,
+  // What iOS's old store has dropped from the index in its memory. A restart empties this.
+  oldForgotten: new Set(),
   hasMail: true,
   pdfOutcome: 'works',
   shareOutcome: 'shares',
@@ -31,6 +36,42 @@ const mockStorage = {
     await Promise.resolve();
     if (mockDevice.failsToWrite(key)) throw new Error('disk full');
     mockDevice.storage.set(key, value);
+  },
+  async removeItem(key) {
+    await Promise.resolve();
+    if (mockDevice.failsToWrite(key)) throw new Error('disk full');
+    mockDevice.storage.delete(key);
+  },
+  async getAllKeys() {
+    if (mockDevice.failsToRead) throw new Error('read failed');
+    return [...mockDevice.storage.keys()];
+  },
+};
+
+// Any write saves the index, and so loses for good the keys that it has dropped.
+function saveOldIndex() {
+  for (const key of mockDevice.oldForgotten) mockDevice.oldStorage.delete(key);
+  mockDevice.oldForgotten.clear();
+}
+
+const mockOldStorage = {
+  async getItem(key) {
+    if (mockDevice.oldForgotten.has(key)) return null;
+    if (!mockDevice.oldFailsToRead(key)) return mockDevice.oldStorage.get(key) ?? null;
+    if (Platform.OS === 'ios') mockDevice.oldForgotten.add(key);
+    throw new Error('read failed');
+  },
+  async setItem(key, value) {
+    saveOldIndex();
+    mockDevice.oldStorage.set(key, value);
+  },
+  async removeItem(key) {
+    saveOldIndex();
+    mockDevice.oldStorage.delete(key);
+  },
+  async getAllKeys() {
+    if (mockDevice.oldFailsToList) throw new Error('read failed');
+    return [...mockDevice.oldStorage.keys()].filter((key) => !mockDevice.oldForgotten.has(key));
   },
 };
 
@@ -57,7 +98,11 @@ async function mockShare(options) {
   return { success: mockDevice.shareOutcome === 'shares' };
 }
 
-jest.mock('@react-native-async-storage/async-storage', () => ({ __esModule: true, default: mockStorage }));
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: mockOldStorage,
+  createAsyncStorage: () => mockStorage,
+}));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: mockGeneratePDF }));
 jest.mock('react-native-mail', () => ({ __esModule: true, default: { mail: mockMail } }));
 jest.mock('react-native-share', () => ({ __esModule: true, default: { open: mockShare } }));
