@@ -1,4 +1,5 @@
 // Stand-ins for the native libraries, written from their sources. Tests steer them through `device`.
+import { posix } from 'node:path';
 import { Platform } from 'react-native';
 
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
@@ -13,11 +14,13 @@ const freshDevice = () => ({
   // What iOS's old store has dropped from the index in its memory. A restart empties this.
   oldForgotten: new Set(),
   hasMail: true,
+  mailError: null,
   pdfOutcome: 'works',
   shareOutcome: 'shares',
   pdfs: [],
   mails: [],
   shares: [],
+  sharedFiles: [],
 });
 
 const mockDevice = freshDevice();
@@ -75,24 +78,37 @@ const mockOldStorage = {
   },
 };
 
+function pdfPathFor({ fileName, directory }) {
+  if (Platform.OS === 'ios') return `/cache/${fileName}.pdf`;
+  return directory ? posix.join('/files', directory, `${fileName}.pdf`) : `/cache/${fileName}8214673905.pdf`;
+}
+
 function mockGeneratePDF(options) {
   mockDevice.pdfs.push(options);
   if (mockDevice.pdfOutcome === 'hangs') return new Promise(() => {});
   if (mockDevice.pdfOutcome === 'fails') return Promise.reject(new Error('PDF_WRITE_FAILED'));
-  return Promise.resolve({ filePath: `/cache/${options.fileName}.pdf` });
+  return Promise.resolve({ filePath: pdfPathFor(options) });
 }
 
 function mockMail(options, callback) {
   if (!mockDevice.hasMail) return callback('not_available');
+  if (mockDevice.mailError) return callback(mockDevice.mailError);
   mockDevice.mails.push(options);
   // Android never calls back once the composer is open. iOS does when it closes.
   if (Platform.OS === 'ios') callback(null, 'cancelled');
 }
 
+const BASE64_URL = /^data:[^;]+;base64,/;
+
 async function mockShare(options) {
-  if (!options.url.startsWith('file://') || mockDevice.shareOutcome === 'fails')
-    throw new Error('cannot share');
+  const { url, urls = [url], filenames = [] } = options;
+  const areFiles = urls.every((each) => each.startsWith('file:///cache/') || BASE64_URL.test(each));
+  if (!areFiles || mockDevice.shareOutcome === 'fails') throw new Error('cannot share');
   mockDevice.shares.push(options);
+  for (const [index, name] of filenames.entries()) {
+    const text = Buffer.from(urls[index].replace(BASE64_URL, ''), 'base64').toString('utf8');
+    mockDevice.sharedFiles.push({ name, text });
+  }
   if (mockDevice.shareOutcome === 'cancels' && options.failOnCancel !== false)
     throw new Error('User did not share');
   return { success: mockDevice.shareOutcome === 'shares' };

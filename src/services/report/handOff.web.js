@@ -1,5 +1,5 @@
 /** A browser cannot attach a file to mail. */
-export const openComposer = (pdfFile, subject, onRefused) => onRefused();
+export const openComposer = (pdfFile, { onRefused }) => onRefused();
 
 function download(file) {
   const link = Object.assign(document.createElement('a'), {
@@ -17,3 +17,6 @@ export async function shareReport(pdfFile, subject) {
   // A sheet that the user closes is no error. One that the browser refuses still owes them the file.
   return navigator.share(content).catch((error) => error.name === 'AbortError' || download(pdfFile));
 }
+
+export const shareCsv = async (text, fileName) =>
+  download(new File([text], `${fileName}.csv`, { type: 'text/csv;charset=utf-8' }));

@@ -1,9 +1,13 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
-    <!-- Without this, Android hides mail apps and react-native-mail always reports not_available. -->
+    <!-- Without these, Android hides mail apps: SENDTO from react-native-mail, VIEW from Linking.canOpenURL. -->
     <queries>
       <intent>
         <action android:name="android.intent.action.SENDTO" />
+        <data android:scheme="mailto" />
+      </intent>
+      <intent>
+        <action android:name="android.intent.action.VIEW" />
         <data android:scheme="mailto" />
       </intent>
     </queries>
@@ -13,7 +17,7 @@
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
       android:roundIcon="@mipmap/ic_launcher_round"
-      android:allowBackup="false"
+      android:allowBackup="true"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
