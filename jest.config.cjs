@@ -10,9 +10,10 @@ const asPlatform = (platform, testMatch) => ({
     'react-native-gesture-handler/jestSetup',
     './tests/support/nativeLibraries.js',
   ],
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect))',
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect|stemmer|d3-|internmap))',
   ],
 });
 

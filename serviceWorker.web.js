@@ -1,9 +1,6 @@
 import { clientsClaim } from 'workbox-core';
 import { PrecacheController, PrecacheRoute } from 'workbox-precaching';
-import { NavigationRoute, registerRoute } from 'workbox-routing';
-
-// One segment with no extension, as in bin/serve.js.
-const SCREEN_PATH = new RegExp(`^${new URL(self.registration.scope).pathname}[^/.?]*(\\?|$)`);
+import { registerRoute } from 'workbox-routing';
 
 // A new build takes over as soon as it is stored, and pages meet it when they next load.
 const precache = new PrecacheController();
@@ -28,8 +25,5 @@ self.addEventListener('fetch', (event) => {
 });
 
 registerRoute(new PrecacheRoute(precache));
-registerRoute(
-  new NavigationRoute(precache.createHandlerBoundToURL('index.html'), { allowlist: [SCREEN_PATH] }),
-);
 // An asset is named by its content, so an earlier build's copy is never stale.
 registerRoute(/\/assets\//, async ({ request }) => (await caches.match(request)) ?? fetch(request));

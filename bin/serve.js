@@ -21,9 +21,6 @@ const server = createServer(
     // Looks each file up when it is asked for, so that a rebuild needs no restart.
     dev: true,
     etag: true,
-    // A screen's path gets the app. A deeper one does not, since the page names its files by relative paths.
-    single: true,
-    ignores: '^/.*/',
   }),
 );
 server.on('error', (error) => fail(`${error.message}. Set PORT to use another port.`));

@@ -1,6 +1,6 @@
 /* global print */
 // The entry of a bundle that runs on the Hermes VM. The search library splits words with Unicode property escapes.
-import { searchMaterials } from '../../src/hydraulics/materials';
+import { searchMaterials } from '../../src/services/materialSearch';
 
 const QUERIES = ['concrete pipes', 'rip-rap', 'ADS/N-12'];
 

@@ -1,22 +1,33 @@
-// Runs in plain Node too, so imports here name their extensions. The materials are JSON and load from materials.js.
-export { solve } from './solve.js';
+// Runs in plain Node too, so imports here name their extensions. The materials are JSON and load from materials/.
+export { counterpartOf, fromSI, toSI, UNIT_SYSTEMS, unitNamed, unitsOf } from './quantities/units.js';
+export { quantityOf, variableOf } from './quantities/variables.js';
 export { FAMILIES, STRUCTURES, structureOf } from './structures/index.js';
-export { fromSI, toSI, UNIT_SYSTEMS, unitsOf } from './units.js';
-export { isNote } from './notes.js';
-export { findProblems } from './validation.js';
-export { inputsOf, roleOf, usedValues, variableOf } from './variables.js';
 
-export { drawResult, drawSketch } from './display/drawing.js';
-export { problemText, rangeText } from './display/messages.js';
-export { countDigits, formatNumber } from './display/numbers.js';
-export { createReader, isAliasOpen, titleOf, withUnit } from './display/readings.js';
+export { planOf } from './solving/plan.js';
+export { solve } from './solving/solve.js';
+export { checkInputs } from './solving/validation.js';
+
+export { ratingOf } from './decisions/rating.js';
+
+export { drawResult, drawSketch } from './drawing/drawing.js';
+
+export { describeCapacity, describeFailure } from './wording/failures.js';
 export {
   describeConstants,
-  describeFailure,
-  describeResult,
+  describeFormulas,
+  formulasUsed,
   fullNameOf,
+  UNIT_SYSTEM_NAMES,
+} from './wording/methods.js';
+export { formatBrief, formatNumber } from './wording/numbers.js';
+export { problemText, rangeText } from './wording/problems.js';
+export { createReader, nameOf, titleOf, withUnit } from './wording/readings.js';
+export {
+  describeAnswer,
+  describeNotes,
+  describeOutputs,
+  isSizedForDepth,
   outcomeLine,
   resultReader,
-  solvedValues,
-  UNIT_SYSTEM_NAMES,
-} from './display/summary.js';
+} from './wording/results.js';
+export { describeSizes } from './wording/sizes.js';

@@ -1,11 +1,10 @@
-import { bisect, exceeds } from './bisection.js';
-import { withFlow } from './outputs.js';
+import { measureSection } from './quantities/outputs.js';
+import { exceeds, findRoot } from './solving/rootFinder.js';
 
-// Wider than any variable's range, since critical depth is an output and may lie outside it.
-const DEPTH_SEARCH = { low: 1e-30, high: 1e30 };
-
-const conveyance = ({ area, wettedPerimeter }) =>
-  area === 0 ? 0 : area * Math.cbrt((area / wettedPerimeter) ** 2);
+function conveyance({ area, wettedPerimeter }) {
+  const radius = area / wettedPerimeter;
+  return area === 0 ? 0 : area * Math.cbrt(radius * radius);
+}
 
 /** HEC-22 eq. 6.5. */
 export const manningFlow = (wetted, { n, slope }, constants) =>
@@ -14,44 +13,53 @@ export const manningFlow = (wetted, { n, slope }, constants) =>
 /** The flow that would be critical in this wetted shape, so Fr is Q over it: HEC-22 eq. 6.4. */
 const criticalFlow = ({ area, topWidth }, { gravity }) => area * Math.sqrt((gravity * area) / topWidth);
 
-export function measureChannel(section, depth, { flow }, constants) {
-  const measured = withFlow(section.at(depth), flow);
+function criticalDepthOf(section, depth, flow, constants) {
+  const { highestSurface = Infinity } = section;
   const criticalFlowAt = (trial) => criticalFlow(section.at(trial), constants);
-  if (measured.topWidth > 0) measured.froude = flow / criticalFlow(measured, constants);
-  if (flow > criticalFlowAt(DEPTH_SEARCH.low)) {
-    measured.criticalDepth = bisect(
-      criticalFlowAt,
-      flow,
-      DEPTH_SEARCH.low,
-      section.crown ?? DEPTH_SEARCH.high,
-    );
-  }
-  return measured;
+  // Critical flow grows faster than depth, so the root lies between any depth and that depth times its Froude number.
+  const near = Math.min(depth, 0.9 * highestSurface);
+  const atNear = criticalFlowAt(near);
+  const far = Math.min((near * flow) / atNear, highestSurface);
+  const atFar = criticalFlowAt(far);
+  if (far < near) return findRoot(criticalFlowAt, flow, far, near, atFar, atNear);
+  return exceeds(flow, atFar) ? undefined : findRoot(criticalFlowAt, flow, near, far, atNear, atFar);
 }
 
-export function measurePipe(section, depth, values, constants) {
-  // Within rounding of the crown the pipe is full, and must not report a sliver of free surface.
-  const filled = depth > section.crown * (1 - 1e-14) ? section.crown : depth;
-  const measured = measureChannel(section, filled, values, constants);
-  measured.depthRatio = filled / section.crown;
-  measured.fullFlow = manningFlow(section.at(section.crown), values, constants);
-  return measured;
+/** Every output of uniform flow in an open or a closed section. */
+export function measureUniformFlow(section, values, constants) {
+  const { flow, depth, slope } = values;
+  const { crown } = section;
+  const wetted = section.at(depth);
+  const outputs = measureSection(wetted, flow);
+  outputs.velocityHead = (outputs.velocity * outputs.velocity) / (2 * constants.gravity);
+  outputs.specificEnergy = depth + outputs.velocityHead;
+  outputs.shear = constants.unitWeight * outputs.hydraulicRadius * slope;
+  if (wetted.topWidth > 0) outputs.froude = flow / criticalFlow(wetted, constants);
+
+  const criticalDepth = criticalDepthOf(section, depth, flow, constants);
+  if (criticalDepth > 0) {
+    outputs.criticalDepth = criticalDepth;
+    if (!crown || criticalDepth <= section.peakDepth()) {
+      const flowOverNormal = flow / manningFlow(section.at(criticalDepth), values, constants);
+      outputs.criticalSlope = slope * flowOverNormal * flowOverNormal;
+    }
+  }
+
+  if (crown) {
+    outputs.depthRatio = wetted.topWidth > 0 ? depth / crown : 1;
+    outputs.fullFlow = manningFlow(section.at(crown), values, constants);
+    outputs.flowRatio = flow / outputs.fullFlow;
+  } else {
+    outputs.maxShear = constants.unitWeight * depth * slope;
+  }
+  return outputs;
 }
 
 /** Above its full flow a pipe carries the same flow at two depths, one each side of the peak. */
-export const twoDepths =
-  (sectionOf) =>
-  (values, { fullFlow, depthRatio }) => {
-    if (!exceeds(values.flow, fullFlow)) return undefined;
-    const section = sectionOf(values);
-    const { crown } = section;
-    const peak = section.peakDepth();
-    const conveyanceAt = (depth) => conveyance(section.at(depth));
-    const flowRatio = values.flow / fullFlow;
-    const target = flowRatio * conveyanceAt(crown);
-    const otherDepth =
-      depthRatio * crown <= peak
-        ? bisect((depth) => -conveyanceAt(depth), -target, peak, crown)
-        : bisect(conveyanceAt, target, crown / 2, peak);
-    return Number.isFinite(flowRatio * otherDepth) && { code: 'two-depths', flowRatio, otherDepth };
-  };
+export function otherDepthOf(section, depth) {
+  const conveyanceAt = (trial) => conveyance(section.at(trial));
+  const peak = section.peakDepth();
+  return depth <= peak
+    ? findRoot(conveyanceAt, conveyanceAt(depth), peak, section.crown)
+    : findRoot(conveyanceAt, conveyanceAt(depth), section.crown / 2, peak);
+}

@@ -1,44 +1,119 @@
-import { exceeds } from './bisection.js';
-import { FOOT } from './units.js';
+import { otherDepthOf } from './manning.js';
+import { FOOT } from './quantities/units.js';
+import { exceeds } from './solving/rootFinder.js';
+import { formatBrief, formatShare } from './wording/numbers.js';
 
-// A note is (values, outputs) => { code, ...facts in SI } or nothing. display/messages.js words it.
+const LENGTH = { dimension: 'length' };
+const FLOW = { dimension: 'flow' };
+const WEIR_COEFFICIENT = { dimension: 'coefficient', exponentOf: () => 1.5 };
 
 const STEEP_SLOPE = 0.2;
-export const WEIR_LIMITS = { leastHead: 0.2 * FOOT, leastAngle: 25, mostAngle: 100 };
+const LEAST_WEIR_HEAD = 0.2 * FOOT;
 
-export const steepSlope = (key) => (values) =>
-  exceeds(values[key], STEEP_SLOPE) && { code: 'steep-slope', slope: values[key] };
-
-export const withinGutter = ({ spread, gutterWidth }, outputs) =>
-  'spread' in outputs && !exceeds(spread, gutterWidth) && { code: 'within-gutter', gutterWidth };
-
-export const lowOrificeHead = (heightKey) => (values) =>
-  exceeds(values[heightKey] / 2, values.head) && { code: 'low-orifice-head' };
-
-const PASSES_WEIR_LIMIT = {
-  'low-head': ({ head }) => exceeds(WEIR_LIMITS.leastHead, head),
-  'short-crest': ({ head, length }) => exceeds(head, length / 3),
-  'notch-angle': ({ angle }) =>
-    exceeds(WEIR_LIMITS.leastAngle, angle) || exceeds(angle, WEIR_LIMITS.mostAngle),
+const WEIR_LIMITS = {
+  'low-head': {
+    isPassed: ({ head }) => exceeds(LEAST_WEIR_HEAD, head),
+    words: (reader) => `the head is under ${reader.limit(LENGTH, LEAST_WEIR_HEAD, 'least')}`,
+  },
+  'short-crest': {
+    isPassed: ({ head, length }) => exceeds(head, length / 3),
+    words: () => 'the head is over a third of the crest length',
+  },
+  'notch-angle': {
+    isPassed: ({ angle }) => exceeds(25, angle) || exceeds(angle, 100),
+    words: () => 'the notch is outside 25° to 100°',
+  },
 };
 
-export const weirRange =
-  (...limits) =>
-  (values) => {
-    const passed = limits.filter((limit) => PASSES_WEIR_LIMIT[limit](values));
-    return passed.length > 0 && { code: 'weir-range', passed };
+// `test(subject, values, outputs, constants)` gives a note's `facts` in SI, or nothing. The subject is whatever the
+// structure passed to `note`. The facts are saved, and worded when shown, so that a sentence follows the unit toggle.
+const NOTES = new Map(
+  Object.entries({
+    'two-depths': {
+      facts: ['flowRatio', 'otherDepth'],
+      test(sectionOf, values, { flowRatio }) {
+        const otherDepth = exceeds(flowRatio, 1) && otherDepthOf(sectionOf(values), values.depth);
+        return otherDepth > 0 && { flowRatio, otherDepth };
+      },
+      sentence: ({ flowRatio, otherDepth }, reader) =>
+        `This is ${formatShare(flowRatio * 100)}% of full flow, so the pipe also carries it at a depth of ${reader.inWords(LENGTH, otherDepth)}.`,
+    },
+
+    'above-full-flow': {
+      facts: ['fullFlow'],
+      test: (subject, values, { flowRatio, fullFlow }) => exceeds(flowRatio, 1) && { fullFlow },
+      sentence: ({ fullFlow }, reader) =>
+        `Once water touches the roof, this box carries only ${reader.inWords(FLOW, fullFlow)}.`,
+    },
+
+    'within-gutter': {
+      facts: ['gutterWidth'],
+      test: (subject, { gutterWidth }, { spread }) =>
+        spread !== undefined && !exceeds(spread, gutterWidth) && { gutterWidth },
+      sentence: ({ gutterWidth }, reader) =>
+        `The flow stays inside the gutter, which is ${reader.inWords(LENGTH, gutterWidth)} wide.`,
+    },
+
+    'steep-slope': {
+      facts: ['slope'],
+      test(slopeOf, values, outputs) {
+        const slope = slopeOf(values, outputs);
+        return slope !== undefined && !exceeds(STEEP_SLOPE, slope) && { slope };
+      },
+      sentence: ({ slope }, reader, answer) =>
+        slope === answer
+          ? `This flow needs a slope of ${formatBrief(slope * 100)}%, which is very steep.`
+          : `The slope is ${formatBrief(slope * 100)}%, which is very steep: a grade of ${formatBrief(slope)}% would be ${formatBrief(slope / 100)}.`,
+    },
+
+    'weir-range': {
+      facts: ['passed'],
+      test(limits, values) {
+        const passed = limits.filter((limit) => WEIR_LIMITS[limit].isPassed(values));
+        return passed.length > 0 && { passed };
+      },
+      sentence({ passed }, reader) {
+        const limits = Object.keys(WEIR_LIMITS).filter((limit) => [passed].flat().includes(limit));
+        const words = limits.map((limit) => WEIR_LIMITS[limit].words(reader));
+        return `This is outside the Water Measurement Manual’s range: ${words.join(', and ')}.`;
+      },
+    },
+
+    'part-full-orifice': {
+      facts: ['depth'],
+      test: (isCovered, values, { depth }) => !isCovered(values) && { depth },
+      sentence: ({ depth }, reader) =>
+        `The opening runs part full, with water ${reader.inWords(LENGTH, depth)} above its invert.`,
+    },
+
+    'weir-controls': {
+      facts: ['coefficient'],
+      test: (rimControls, values, outputs, constants) =>
+        rimControls(values, constants) && { coefficient: constants.weir },
+      sentence: ({ coefficient }, reader) =>
+        `At this head the rim acts as a weir, with Cw = ${reader.inWords(WEIR_COEFFICIENT, coefficient)}.`,
+    },
+
+    // Only a result saved in format version 1 has this one.
+    'low-orifice-head': {
+      facts: [],
+      sentence: () =>
+        'This saved result assumed a full opening, which at this head holds only if it is submerged: if it is not, choose the opening and calculate again.',
+    },
+  }),
+);
+
+/** For a definition's `notes`: (values, outputs, constants) => { code, ...facts }, or nothing. */
+export function note(code, subject) {
+  const { test } = NOTES.get(code);
+  return (values, outputs, constants) => {
+    const facts = test(subject, values, outputs, constants);
+    return facts && { code, ...facts };
   };
+}
 
-const NOTE_FACTS = new Map([
-  ['two-depths', ({ flowRatio, otherDepth }) => [flowRatio, otherDepth].every(Number.isFinite)],
-  ['within-gutter', ({ gutterWidth }) => Number.isFinite(gutterWidth)],
-  ['steep-slope', ({ slope }) => Number.isFinite(slope)],
-  [
-    'weir-range',
-    ({ passed }) => Array.isArray(passed) && passed.every((limit) => limit in PASSES_WEIR_LIMIT),
-  ],
-  ['low-orifice-head', () => true],
-]);
-
-/** Whether a stored value is a note with all the facts that its sentence needs. */
-export const isNote = (note) => Boolean(NOTE_FACTS.get(note?.code)?.(note));
+/** A result's notes in words. A saved one that this release cannot word is passed over. */
+export const noteSentences = (notes, reader, answer) =>
+  notes
+    .filter((found) => NOTES.get(found.code)?.facts.every((fact) => fact in found))
+    .map((found) => NOTES.get(found.code).sentence(found, reader, answer));

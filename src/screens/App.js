@@ -1,21 +1,25 @@
 import { useEffect, useState } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { createStore } from '../store';
+import { loadDrafts } from '../store/draftsSlice';
 import { loadSaved } from '../store/savedSlice';
 import { loadSettings } from '../store/settingsSlice';
-import { darkTheme, lightTheme } from '../styles/themes';
+import { THEMES } from '../styles/themes';
+import { isTight } from '../styles/tokens';
 import { Navigator } from './Navigator';
 
 export function App() {
   const [store] = useState(createStore);
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const themes = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const theme = isTight(useWindowDimensions()) ? themes.tight : themes.regular;
 
   useEffect(() => {
     store.dispatch(loadSettings());
+    store.dispatch(loadDrafts());
     store.dispatch(loadSaved());
   }, [store]);
 

@@ -1,19 +1,19 @@
 import { useCallback } from 'react';
 import { ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../components/Button';
-import { FamilyGroup } from '../components/FamilyGroup';
-import { Header } from '../components/Header';
-import { Fill, Padded, Page, Row } from '../components/layout';
-import { Notice } from '../components/Notice';
-import { useListStyle } from '../components/ScrollPage';
-import { Segments } from '../components/Segments';
-import { SAVED_FAULTS, SETTINGS_FAULTS } from '../components/storageMessages';
-import { Type } from '../components/Type';
+import { Button } from '../components/base/Button';
+import { FamilyGroup } from '../components/pages/FamilyGroup';
+import { Header } from '../components/base/Header';
+import { Fill, Padded, Page, Row, useListStyle } from '../components/base/layout';
+import { Notice } from '../components/base/Notice';
+import { Segments } from '../components/base/Segments';
+import { DRAFT_FAULTS, SETTINGS_FAULTS } from '../components/records/storageMessages';
+import { Text } from '../components/base/Text';
 import { FAMILIES } from '../hydraulics';
-import { DECIMAL_CHOICES } from '../services/settingsStorage';
-import { openStructure } from '../store/calculatorThunks';
+import { DECIMAL_CHOICES } from '../services/storage/settingsStorage';
+import { openStructure } from '../store/calculator/thunks';
 import { changeSettings, selectDecimals, selectSettings } from '../store/settingsSlice';
+import { SavedFaults } from './SavedFaults';
 
 const DECIMAL_OPTIONS = DECIMAL_CHOICES.map((value) => ({
   value,
@@ -25,7 +25,7 @@ export function HomeScreen({ navigation }) {
   const dispatch = useDispatch();
   const decimals = useSelector(selectDecimals);
   const lastStructure = useSelector((state) => selectSettings(state).lastStructure);
-  const savedFault = useSelector((state) => state.saved.fault);
+  const draftsFault = useSelector((state) => state.drafts.fault);
   const settingsFault = useSelector((state) => state.settings.fault);
 
   const open = useCallback(
@@ -48,7 +48,8 @@ export function HomeScreen({ navigation }) {
         />
       </Header>
       <ScrollView contentContainerStyle={useListStyle()}>
-        {savedFault ? <Notice role="alert" {...SAVED_FAULTS[savedFault]} /> : null}
+        <SavedFaults />
+        {draftsFault ? <Notice role="alert" {...DRAFT_FAULTS[draftsFault]} /> : null}
         {settingsFault ? <Notice role="alert" {...SETTINGS_FAULTS[settingsFault]} /> : null}
         {FAMILIES.map((family) => (
           <FamilyGroup
@@ -61,7 +62,7 @@ export function HomeScreen({ navigation }) {
         <Padded>
           <Row>
             <Fill>
-              <Type>Decimal places</Type>
+              <Text>Decimal places</Text>
             </Fill>
             <Segments
               name="decimals"

@@ -1,27 +1,30 @@
 import { useSelector } from 'react-redux';
-import { controlsOf } from '../components/controlsGuide';
-import { CrossSection } from '../components/CrossSection';
-import { Header } from '../components/Header';
-import { Page } from '../components/layout';
-import { Passage } from '../components/Passage';
-import { ScrollPage } from '../components/ScrollPage';
+import { controlsOf } from '../components/pages/controlsGuide';
+import { CrossSection } from '../components/result/CrossSection';
+import { Header } from '../components/base/Header';
+import { Page, ScrollPage } from '../components/base/layout';
+import { Passage } from '../components/pages/Passage';
 import {
   createReader,
   describeConstants,
+  describeFormulas,
   drawSketch,
   fullNameOf,
   rangeText,
-  structureOf,
+  planOf,
   titleOf,
   UNIT_SYSTEMS,
-  variableOf,
 } from '../hydraulics';
-import { selectCalculation } from '../store/calculatorSelectors';
+import { selectCalculation } from '../store/calculator/selectors';
+import { inputsOf } from '../store/entry/entries';
 
-const CONVERSIONS = { term: 'Conversions', text: '1 ft = 0.3048 m\n1 cfs = 0.0283168 m³/s = 448.83 US gpm' };
+const CONVERSIONS = {
+  term: 'Conversions',
+  text: '1 ft = 0.3048 m\n1 cfs = 0.0283168 m³/s = 448.83 US gpm = 0.6463 MGD',
+};
 
 // A definition packs short formulas together to fit the report's one page.
-const onePerLine = (formulas) => formulas.replace(/; {2}/g, '\n');
+const formulaEntry = ({ when, lines }) => ({ term: when, text: lines.join('\n').replace(/; {2}/g, '\n') });
 
 function constantEntries(structure) {
   const bySystem = UNIT_SYSTEMS.map((system) => describeConstants(structure, system));
@@ -32,22 +35,23 @@ function constantEntries(structure) {
 }
 
 export function InfoScreen({ navigation }) {
-  const { structureType, unitSystem, inputs } = useSelector(selectCalculation);
-  const structure = structureOf(structureType);
-  const reader = createReader({ unitSystem, decimals: 0, values: inputs });
+  const calculation = useSelector(selectCalculation);
+  const { structure } = planOf(calculation);
+  const reader = createReader({ ...calculation, decimals: 0, values: inputsOf(calculation) });
   const define = (quantity) => ({ term: titleOf(quantity), text: quantity.help });
-  const variables = structure.variables.map((variable) => ({
-    ...define(variable),
-    aside: `Allowed: ${rangeText(variable, reader)}`,
+  const inputs = new Map([...structure.variables, ...structure.standIns].map((input) => [input.key, input]));
+  const variables = [...inputs.values()].map((input) => ({
+    ...define(input),
+    aside: `Allowed: ${rangeText(input, reader)}`,
   }));
-  const outputs = structure.outputs.filter(({ key }) => !variableOf(structure, key)).map(define);
+  const outputs = structure.outputs.map(define);
 
   return (
     <Page>
       <Header title="Info" subtitle={fullNameOf(structure)} onBack={navigation.goBack} />
       <ScrollPage>
-        <CrossSection drawing={drawSketch(structureType)} />
-        <Passage heading="Formulas" entries={structure.formulas.map(onePerLine)} />
+        <CrossSection drawing={drawSketch(structure)} />
+        <Passage heading="Formulas" entries={describeFormulas(structure).map(formulaEntry)} />
         <Passage heading="Variables" entries={variables} />
         <Passage heading="Outputs" entries={outputs} />
         <Passage heading="Constants" entries={[...constantEntries(structure), CONVERSIONS]} />

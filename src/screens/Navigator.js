@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
-import { CalculatorScreen } from './CalculatorScreen';
+import { CalculatorScreen } from './calculator/CalculatorScreen';
 import { HomeScreen } from './HomeScreen';
 import { InfoScreen } from './InfoScreen';
+import { linking } from './linking';
 import { ReportScreen } from './ReportScreen';
 import { RoughnessScreen } from './RoughnessScreen';
 import { SavedScreen } from './SavedScreen';
@@ -18,7 +19,7 @@ export function Navigator() {
   const isLoaded = useSelector((state) => state.settings.isLoaded);
   if (!isLoaded) return null;
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />

@@ -1,32 +1,31 @@
 import { useCallback, useState } from 'react';
 import { KeyboardAvoidingView, SectionList } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Header } from '../components/Header';
-import { Column, Heading, Padded, Page } from '../components/layout';
-import { MaterialRow } from '../components/MaterialRow';
-import { useListStyle } from '../components/ScrollPage';
-import { TextField } from '../components/TextField';
-import { Type } from '../components/Type';
-import { MATERIAL_SOURCES, searchMaterials } from '../hydraulics/materials';
-import { calculatorEvents as events } from '../store/calculatorSlice';
+import { Header } from '../components/base/Header';
+import { Column, Heading, Padded, Page, useLayoutStyles, useListStyle } from '../components/base/layout';
+import { MaterialRow } from '../components/pages/MaterialRow';
+import { TextField } from '../components/base/TextField';
+import { Text } from '../components/base/Text';
+import { MATERIAL_SOURCES } from '../hydraulics/materials';
+import { searchMaterials } from '../services/materialSearch';
+import { calculatorEvents as events } from '../store/calculator/slice';
 
 const NO_MATCH = 'No material matches. Try another word, or go back and type any n.';
 
-export function RoughnessScreen({ navigation, route }) {
+export function RoughnessScreen({ navigation }) {
   const dispatch = useDispatch();
   const [query, setQuery] = useState('');
   const sections = searchMaterials(query).map(({ category, materials }) => ({
     key: category,
     data: materials,
   }));
-  const { variableKey } = route.params;
 
   const pick = useCallback(
-    (value) => {
-      dispatch(events.materialPicked({ key: variableKey, value }));
+    (material) => {
+      dispatch(events.materialPicked(material));
       navigation.popTo('Calculator');
     },
-    [dispatch, navigation, variableKey],
+    [dispatch, navigation],
   );
 
   return (
@@ -47,7 +46,7 @@ export function RoughnessScreen({ navigation, route }) {
         </Padded>
       </Column>
       {/* Edge to edge, Android does not resize the window for its keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" style={useLayoutStyles().fill}>
         <SectionList
           sections={sections}
           initialNumToRender={20}
@@ -59,11 +58,11 @@ export function RoughnessScreen({ navigation, route }) {
           ListFooterComponent={
             <Padded>
               {sections.length === 0 ? (
-                <Type>{NO_MATCH}</Type>
+                <Text>{NO_MATCH}</Text>
               ) : (
-                <Type variant="small" soft>
+                <Text variant="small" ink="soft">
                   {['Sources', ...MATERIAL_SOURCES].join('\n\n')}
-                </Type>
+                </Text>
               )}
             </Padded>
           }

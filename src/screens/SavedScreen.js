@@ -1,27 +1,41 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { DeleteDialog } from '../components/DeleteDialog';
-import { Header } from '../components/Header';
-import { Padded, Page } from '../components/layout';
-import { Notice } from '../components/Notice';
-import { SavedRow } from '../components/SavedRow';
-import { useListStyle } from '../components/ScrollPage';
-import { SAVED_FAULTS } from '../components/storageMessages';
-import { Type } from '../components/Type';
-import { structureOf } from '../hydraulics';
+import { DeleteDialog } from '../components/records/DeleteDialog';
+import { Header } from '../components/base/Header';
+import { Padded, Page, useListStyle } from '../components/base/layout';
+import { SavedRow } from '../components/records/SavedRow';
+import { Text } from '../components/base/Text';
+import { fullNameOf, outcomeLine, planOf } from '../hydraulics';
 import { formatDate } from '../services/dates';
-import { outcomeOf } from '../services/record';
-import { calculatorEvents as events } from '../store/calculatorSlice';
-import { deleteRecord, loadSaved, selectNewestFirst } from '../store/savedSlice';
+import { calculationFrom, outcomeOf } from '../services/records/record';
+import { calculatorEvents as events } from '../store/calculator/slice';
+import { selectHasUnsavedEdits } from '../store/draftsSlice';
+import { deleteRecord, loadSaved, selectNewestFirst, selectRecord } from '../store/savedSlice';
 import { selectDecimals } from '../store/settingsSlice';
+import { SavedFaults } from './SavedFaults';
 
 const EMPTY = (
   <Padded>
-    <Type>No saved calculations yet. Run one and tap Save.</Type>
+    <Text>No saved calculations yet. Run one and tap Save.</Text>
   </Padded>
 );
+
+const RecordRow = memo(function RecordRow({ record, ...events }) {
+  const calculation = calculationFrom(record);
+  const { structure } = planOf(calculation);
+  return (
+    <SavedRow
+      record={record}
+      icon={structure.icon}
+      outcome={outcomeLine(calculation, useSelector(selectDecimals))}
+      about={`${fullNameOf(structure)}  ·  ${formatDate(record.updatedAt)}`}
+      hasEdits={useSelector((state) => selectHasUnsavedEdits(state, record.id))}
+      {...events}
+    />
+  );
+});
 
 export function SavedScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -29,7 +43,8 @@ export function SavedScreen({ navigation }) {
   const isLoaded = useSelector((state) => state.saved.isLoaded);
   const fault = useSelector((state) => state.saved.fault);
   const decimals = useSelector(selectDecimals);
-  const [toDelete, setToDelete] = useState(null);
+  const [idToDelete, setIdToDelete] = useState(null);
+  const toDelete = useSelector((state) => selectRecord(state, idToDelete));
 
   // Another browser tab may have changed the list.
   useFocusEffect(
@@ -46,36 +61,27 @@ export function SavedScreen({ navigation }) {
     [dispatch, navigation],
   );
 
-  const closeDialog = () => setToDelete(null);
+  const askToDelete = useCallback(({ id }) => setIdToDelete(id), []);
+  const closeDialog = () => setIdToDelete(null);
 
   return (
     <Page>
       <Header title="Saved" onBack={navigation.goBack} />
       <FlatList
         data={records}
-        extraData={decimals}
         initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={useListStyle()}
-        ListHeaderComponent={fault ? <Notice role="alert" {...SAVED_FAULTS[fault]} /> : null}
+        ListHeaderComponent={SavedFaults}
         ListEmptyComponent={isLoaded && !fault ? EMPTY : null}
-        renderItem={({ item }) => (
-          <SavedRow
-            record={item}
-            structure={structureOf(item.structureType)}
-            outcome={outcomeOf(item, decimals)}
-            date={formatDate(item.updatedAt)}
-            onOpen={open}
-            onDelete={setToDelete}
-          />
-        )}
+        renderItem={({ item }) => <RecordRow record={item} onOpen={open} onDelete={askToDelete} />}
       />
       {toDelete ? (
         <DeleteDialog
           name={toDelete.name}
           outcome={outcomeOf(toDelete, decimals)}
           date={formatDate(toDelete.updatedAt)}
-          onDelete={() => dispatch(deleteRecord(toDelete.id)).unwrap().then(closeDialog)}
+          onDelete={() => dispatch(deleteRecord(toDelete)).unwrap().then(closeDialog)}
           onClose={closeDialog}
         />
       ) : null}

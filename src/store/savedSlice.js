@@ -1,38 +1,48 @@
-import { createAsyncThunk, createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
-import { recordFrom } from '../services/record';
-import { putRecord, readRecords, removeRecord } from '../services/recordStorage';
+import { createAsyncThunk, createSelector, createSlice, isFulfilled, nanoid } from '@reduxjs/toolkit';
+import { recordFrom } from '../services/records/record';
+import { putRecord, readRecords, recoverRecords, removeRecord } from '../services/storage/recordStorage';
 
 export const loadSaved = createAsyncThunk('saved/load', readRecords);
 
-/** Overwrites the record that the calculation came from, unless `asNew`. */
-export const saveCalculation = createAsyncThunk('saved/save', async ({ calculation, name, notes, asNew }) => {
+/** A write that fails may have met another tab's change, which the user must now be shown. */
+const writing = (type, write) =>
+  createAsyncThunk(type, (request, { dispatch }) =>
+    write(request).catch(async (error) => {
+      await dispatch(loadSaved());
+      throw error;
+    }),
+  );
+
+/** Overwrites the record that the calculation came from, unless `asNew`, and only if it is still as it was `shown`. */
+export const saveCalculation = writing('saved/save', async ({ calculation, name, notes, asNew, shown }) => {
   const now = Date.now();
   const { id = nanoid(), createdAt = now } = (!asNew && calculation.record) || {};
   const record = recordFrom(calculation, { id, name, notes, createdAt, updatedAt: now });
-  return { record, records: await putRecord(record) };
+  return { record, ...(await putRecord(record, shown)) };
 });
 
-export const deleteRecord = createAsyncThunk('saved/delete', async (id) => ({
-  records: await removeRecord(id),
-}));
+export const deleteRecord = writing('saved/delete', removeRecord);
 
-const written = (state, { payload: { records } }) => ({ records, isLoaded: true, fault: null });
+export const recoverSaved = writing('saved/recover', recoverRecords);
 
 export const savedReducer = createSlice({
   name: 'saved',
-  initialState: { records: [], isLoaded: false, fault: null },
+  initialState: { records: [], recoverableCount: 0, isLoaded: false, fault: null },
   reducers: {},
   extraReducers: (builder) =>
-    builder
-      .addCase(loadSaved.fulfilled, (state, { payload: { content, fault } }) => ({
-        records: content,
+    builder.addMatcher(
+      isFulfilled(loadSaved, saveCalculation, deleteRecord, recoverSaved),
+      (state, { payload: { records, recoverableCount, fault } }) => ({
+        records,
+        recoverableCount,
         isLoaded: true,
         fault,
-      }))
-      .addCase(saveCalculation.fulfilled, written)
-      .addCase(deleteRecord.fulfilled, written),
+      }),
+    ),
 }).reducer;
 
 export const selectNewestFirst = createSelector([(state) => state.saved.records], (records) =>
   [...records].sort((a, b) => b.updatedAt - a.updatedAt),
 );
+
+export const selectRecord = (state, id) => state.saved.records.find((record) => record.id === id);

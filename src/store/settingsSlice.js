@@ -1,5 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS, readSettings, writeSettings } from '../services/settingsStorage';
+import { DEFAULT_SETTINGS, readSettings, writeSettings } from '../services/storage/settingsStorage';
 
 export const loadSettings = createAsyncThunk('settings/load', readSettings);
 

@@ -4,8 +4,10 @@ export const DRAWING_LABEL_SIZE = 11.5;
 export const drawingPaint = (theme) => ({
   body: { fill: theme.earth },
   pool: { fill: theme.pool },
+  tailwater: { fill: theme.tailwater },
   water: { fill: theme.water },
   wall: { fill: 'none', stroke: theme.ink, strokeWidth: 2, strokeLinejoin: 'round', strokeLinecap: 'round' },
+  channel: { fill: 'none', stroke: theme.ink, strokeWidth: 1 },
   guide: { fill: 'none', stroke: theme.outline, strokeWidth: 0.6, strokeDasharray: '3 3' },
   dimension: { fill: 'none', stroke: theme.ink, strokeWidth: 1 },
 });

@@ -1,7 +1,9 @@
+import { regularSize, tightSize } from './tokens.js';
+
 export const PAPER = '#FFFFFF';
 
 export const lightTheme = {
-  isDark: false,
+  size: regularSize,
   cover: '#F47A2A',
   onCover: '#1C1408',
   page: '#FBFBF6',
@@ -17,6 +19,7 @@ export const lightTheme = {
   earth: '#DCDACB',
   water: '#7DB9EC',
   pool: '#CBE3F7',
+  tailwater: '#A5CEF1',
   caution: { ink: '#624300', fill: '#FFF2C9' },
   roles: {
     required: { ink: '#14539E', fill: '#E6F0FC' },
@@ -27,7 +30,7 @@ export const lightTheme = {
 };
 
 export const darkTheme = {
-  isDark: true,
+  size: regularSize,
   cover: '#E8792F',
   onCover: '#1C1408',
   page: '#151714',
@@ -43,6 +46,7 @@ export const darkTheme = {
   earth: '#43443A',
   water: '#3C80BD',
   pool: '#24435F',
+  tailwater: '#2F608D',
   caution: { ink: '#F4D588', fill: '#382D10' },
   roles: {
     required: { ink: '#93C0FA', fill: '#16263B' },
@@ -51,3 +55,10 @@ export const darkTheme = {
     invalid: { ink: '#FFA5A5', fill: '#3E1A1B' },
   },
 };
+
+const inBothSizes = (name, theme) => ({
+  regular: { ...theme, name },
+  tight: { ...theme, name: `tight ${name}`, size: tightSize },
+});
+
+export const THEMES = { light: inBothSizes('light', lightTheme), dark: inBothSizes('dark', darkTheme) };

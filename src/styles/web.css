@@ -20,8 +20,11 @@ body,
   display: flex;
 }
 
-/* A quick second tap on a key must not select its label. */
-button {
+/* A quick second tap must neither select a label nor zoom the page. */
+[role='button'],
+[role='radio'] {
+  cursor: pointer;
+  touch-action: manipulation;
   user-select: none;
   -webkit-user-select: none;
 }

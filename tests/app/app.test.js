@@ -1,6 +1,6 @@
 // The whole app on React Native's own components. Jest runs this file as iOS and as Android.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, View } from 'react-native';
 import { App } from '../../src/screens/App';
 import { PDF_TIMEOUT_MS } from '../../src/services/report/createPdf';
 import { example, STRUCTURE_TYPES } from '../support/examples';
@@ -18,7 +18,10 @@ async function settle() {
 
 async function tap(...ids) {
   for (const id of ids) {
-    fireEvent.press(screen.getByTestId(id));
+    const { onAccessibilityTap } = screen.getByTestId(id).props;
+    // The pad finds a finger's key by its bounds, which nothing has here. A screen reader's tap needs none.
+    if (onAccessibilityTap) act(() => onAccessibilityTap());
+    else fireEvent.press(screen.getByTestId(id));
     if (!/^(key-(\d|point)|field)/.test(id)) await settle();
   }
 }
@@ -67,21 +70,46 @@ test.each(STRUCTURE_TYPES)('%s solves, and its Info and report render', async (s
 test('the focused field, its error and the result are announced', async () => {
   const said = () => AccessibilityInfo.announceForAccessibility.mock.calls.at(-1)[0];
   await solveHalfFullPipe();
-  expect(said()).toBe('Flow Q: 11.311 cfs. Supercritical flow');
+  expect(said()).toBe('Flow Q, 11.311 cfs, 5077 gpm, Supercritical flow');
   await tap('field-slope', 'key-next');
   expect(said()).toBe('Manning’s n');
   await tap('key-5');
   expect(said()).toBe('Manning’s n: Must be from 0.008 to 0.2.');
 });
 
-test('Calc answers as the finger lands, and only once', async () => {
+test('two thumbs lose no digit, whichever lifts first and wherever their events are sent', async () => {
+  await tap('structure-vChannel');
+  for (const { props, instance } of screen.UNSAFE_getAllByType(View)) {
+    const left = 100 * props.testID?.replace('key-', '');
+    instance.getBoundingClientRect = () => ({ left, right: left + 90, top: 0, bottom: 44 });
+  }
+  const touch = (type, digit) =>
+    fireEvent(screen.getByTestId('field-depth'), type, {
+      nativeEvent: {
+        timestamp: 1,
+        changedTouches: [{ identifier: digit % 2, pageX: 100 * digit + 45, pageY: 22 }],
+      },
+    });
+  for (const step of [1, 2, -1, 3, -3, -2, -2]) touch(step > 0 ? 'touchStart' : 'touchEnd', Math.abs(step));
+  await settle();
+  expect(screen.getByTestId('value-depth')).toHaveTextContent('123');
+});
+
+test('the second half of a double tap does not undo Clear', async () => {
   await solveHalfFullPipe();
-  await tap('field-depth', 'key-2');
-  fireEvent(screen.getByTestId('key-calc'), 'touchStart', { nativeEvent: { touches: [{}] } });
-  expect(Number(screen.getByTestId('value-flow').props.children)).toBeCloseTo(2 * 11.311, 2);
-  fireEvent.press(screen.getByTestId('field-depth'));
-  fireEvent.press(screen.getByTestId('key-calc'));
-  expect(screen.getByTestId('key-7')).toBeOnTheScreen();
+  async function tapClearAt(timestamp) {
+    fireEvent(screen.getByTestId('clear-entries'), 'pressIn', {
+      nativeEvent: { pageX: 9, pageY: 9, timestamp },
+    });
+    fireEvent.press(screen.getByTestId('clear-entries'), { nativeEvent: { timestamp: timestamp + 60 } });
+    await settle();
+    return screen.queryByTestId('value-flow') !== null;
+  }
+  expect([await tapClearAt(1000), await tapClearAt(1200), await tapClearAt(2000)]).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });
 
 test('the back button closes the pad before it leaves the screen', async () => {
@@ -141,6 +169,13 @@ describe('the report', () => {
     expect(device.shares).toEqual([
       expect.objectContaining({ url: `file://${PATH}`, type: 'application/pdf' }),
     ]);
+  });
+
+  test('another mail error is named, and is not taken for a missing account', async () => {
+    device.mailError = 'failed';
+    await tap('report-email');
+    expect(screen.getByText('The mail app could not send or save the message.')).toBeOnTheScreen();
+    expect(screen.queryByText('No mail account set up')).toBeNull();
   });
 
   test('a share sheet that fails says so', async () => {

@@ -34,6 +34,12 @@ test('the PDF has the report’s name and no number', async () => {
   expect(await renderPdf({ fileName: 'Outfall-report' })).toBe(PATH);
 });
 
+test('before Android 11 the PDF stays off external storage, which other apps could read', async () => {
+  runOn(29);
+  await renderPdf({ fileName: 'Outfall-report' });
+  expect(device.pdfs[0].directory === undefined).toBe(Platform.OS === 'android');
+});
+
 describe('e-mail', () => {
   test('opens the composer with the PDF', async () => {
     expect([await send(), device.shares]).toEqual([[], []]);

@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { RevealingScroll, useReveal } from '../../src/components/RevealingScroll';
+import { ThemeProvider } from 'styled-components/native';
+import { RevealingScroll, useReveal } from '../../src/components/device/RevealingScroll';
+import { THEMES } from '../../src/styles/themes';
 
 const VIEW_HEIGHT = 300;
-const Content = (props) => useReveal(props);
+const Content = ({ targetRef }) => useReveal(targetRef, 'a key');
 
 test.each([
   ['below the view rises to its foot', { top: 500, height: 50 }, 250],
@@ -14,9 +16,11 @@ test.each([
   jest.useFakeTimers();
   const targetRef = { current: { measureLayout: (content, report) => report(0, top, 360, height) } };
   render(
-    <RevealingScroll>
-      <Content targetRef={targetRef} />
-    </RevealingScroll>,
+    <ThemeProvider theme={THEMES.light.regular}>
+      <RevealingScroll>
+        <Content targetRef={targetRef} />
+      </RevealingScroll>
+    </ThemeProvider>,
   );
   const view = screen.UNSAFE_getByType(ScrollView);
   fireEvent.scroll(view, { nativeEvent: { contentOffset: { y: 100 } } });

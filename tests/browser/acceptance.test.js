@@ -1,7 +1,7 @@
-// The specification's twelve acceptance checks, on the pad.
+// The specification's twelve acceptance checks, by touch.
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { assertNear, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
+import { assertNear, fingersOf, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
 
 /** Solves the pipe, and gives each depth that its water was drawn at on the way to half full. */
 async function risingWater(user) {
@@ -28,7 +28,7 @@ userTest('1, 2, 5: pipe flow, its water, the unit switch and its diameter', asyn
   assert.equal(await user.value('diameter'), '2.000');
 
   await user.tap('solve-for-diameter');
-  await user.type('11.3');
+  await user.press('11.3');
   await user.tap('key-calc');
   assertNear(await user.value('diameter'), 2, 0.002);
 });
@@ -91,11 +91,11 @@ userTest('8: roughness picker', async (user) => {
   await user.find('roughness-search').fill('granite');
   await user.sees('No material matches');
   await user.find('roughness-search').fill(' CONCRETE ');
-  await user.page
-    .getByRole('button', { name: /^Concrete/ })
-    .first()
-    .click();
+  await user.touch(user.page.getByRole('button', { name: /^Concrete/ }).first());
+  assert.match(await user.text('field-n'), /Concrete pipe or culvert/);
   assert.equal(await user.value('n'), '0.013');
+  await user.fill({ n: 0.012 });
+  assert.doesNotMatch(await user.text('field-n'), /Concrete/);
 });
 
 userTest('9, 10: save, reload, reopen, and swipe to delete', async (user) => {
@@ -113,11 +113,7 @@ userTest('9, 10: save, reload, reopen, and swipe to delete', async (user) => {
   assert.deepEqual(await shown(), before);
 
   await user.back();
-  const { y } = await user.find('saved-row').boundingBox();
-  await user.page.mouse.move(300, y + 30);
-  await user.page.mouse.down();
-  await user.page.mouse.move(100, y + 30, { steps: 12 });
-  await user.page.mouse.up();
+  await (await fingersOf(user)).swipeLeft('saved-row');
   await user.tap('delete-confirm');
   await user.sees('No saved calculations yet. Run one and tap Save.');
 });
@@ -164,7 +160,7 @@ userTest('12: Info on the trapezoidal channel', async (user) => {
       'HEC-22',
       'inlet control',
     ],
-    'Unit key',
+    'Unit keys',
   ]) {
     await user.sees(text);
   }

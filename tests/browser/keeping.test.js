@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import storedV1 from '../fixtures/stored-v1.json' with { type: 'json' };
 import { userOf } from '../support/browser.js';
 import { app, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
 
@@ -71,3 +72,79 @@ userTest(
   },
   { prepare: (page) => page.addInitScript((key) => localStorage.setItem(key, '[{"id'), LIST) },
 );
+
+userTest('a list that was cut short offers its whole records', async (user) => {
+  const cut = JSON.stringify(storedV1[LIST]).slice(0, -30);
+  await user.page.evaluate(([key, text]) => localStorage.setItem(key, text), [LIST, cut]);
+  await user.page.reload();
+  await user.tap('open-saved');
+  await user.tap('recover-saved');
+  await user.sees('Too small');
+  assert.equal(await user.find('saved-row').count(), 2);
+});
+
+userTest('after a restart a structure opens empty, and one tap restores its entries', async (user) => {
+  await user.tap('structure-circularPipe');
+  await user.press('full 18 unit .5');
+  await user.page.reload();
+  await user.tap('structure-circularPipe');
+  assert.equal(await user.value('diameter'), '');
+  await user.tap('restore-entries');
+  assert.deepEqual(await user.values('depthRatio', 'diameter', 'slope'), ['Full', '18', '0.500']);
+});
+
+userTest('edits to a reopened record are kept on going back', async (user) => {
+  await user.solve(HALF_FULL_PIPE);
+  await saveAs(user, 'Outfall A');
+  await user.back();
+  await user.tap('open-saved');
+  await user.tap('saved-row');
+  await user.fill({ diameter: '3 calc' });
+  await user.page.goBack();
+  await user.sees('Unsaved edits kept');
+  await user.tap('saved-row');
+  assert.equal(await user.value('diameter'), '2.000');
+  await user.tap('restore-entries');
+  assert.equal(await user.value('diameter'), '3.000');
+});
+
+const colourOf = (user, id) => user.find(id).evaluate((button) => getComputedStyle(button).backgroundColor);
+
+userTest('Save as new is the main button when a draft would replace a result', async (user) => {
+  await user.solve(HALF_FULL_PIPE);
+  const main = await colourOf(user, 'key-calc');
+  await saveAs(user, 'Outfall A');
+  await user.fill({ depth: 9 });
+  await user.tap('open-save');
+  assert.equal(await colourOf(user, 'save-as-new'), main);
+  assert.notEqual(await colourOf(user, 'save-confirm'), main);
+});
+
+userTest('Delete stops, and shows the record again, if another tab has saved over it', async (first) => {
+  await first.solve(HALF_FULL_PIPE);
+  await saveAs(first, 'Outfall A');
+  const second = userOf(await first.page.context().newPage());
+  await second.page.goto(app.url);
+  await second.tap('open-saved');
+  await second.tap('saved-delete');
+  await first.page.bringToFront();
+  await saveAs(first, 'Outfall A, final');
+  await second.page.bringToFront();
+  await second.tap('delete-confirm');
+  await second.sees('Another tab has just saved over this record');
+  await second.sees('“Outfall A, final” will be deleted');
+});
+
+userTest('the browser’s Back goes back one screen, and Forward finds no stale report', async (user) => {
+  await user.solve(HALF_FULL_PIPE);
+  await user.tap('open-report');
+  await user.sees('Formulas');
+  await user.page.goBack();
+  await user.fill({ depth: 0.5 });
+  await user.page.goForward();
+  await user.sees('There is no result to report');
+  await user.page.goBack();
+  await user.find('field-flow').waitFor();
+  await user.page.goBack();
+  await user.find('open-saved').waitFor();
+});

@@ -67,6 +67,19 @@ describe('sizing a pipe', () => {
     expect(outputs.standardDiameter).toBeCloseTo(2, 12);
   });
 
+  test('never names a standard size that the flow overfills', () => {
+    const { outputs } = solveUS('circularPipe', 'diameter', {
+      flow: 14.2,
+      slope: 0.008,
+      depth: 1.5,
+      n: 0.013,
+    });
+    expect([outputs.diameter * 12, outputs.standardDiameter]).toEqual([
+      expect.closeTo(20.6, 1),
+      expect.closeTo(2, 12),
+    ]);
+  });
+
   test('honours percent full', () => {
     const { outputs } = solveUS('circularPipe', 'diameter', { ...storm, depthRatio: 0.5 });
     expect(
@@ -159,7 +172,8 @@ describe('notes', () => {
 
   test.each([
     ['circularPipe', { ...pipe, depth: 1, slope: 0.5 }, ['steep-slope']],
-    ['circularPipe', { ...pipe, depth: 1, slope: 0.2 }, []],
+    ['circularPipe', { ...pipe, depth: 1, slope: 0.2 }, ['steep-slope']],
+    ['circularPipe', { ...pipe, depth: 1, slope: 0.199 }, []],
     ['gutterUniform', { crossSlope: 0.02, roadSlope: 0.3, spread: 5, n: 0.016 }, ['steep-slope']],
     ['gutterUniform', { crossSlope: 0.3, roadSlope: 0.02, spread: 5, n: 0.016 }, []],
     ['weirRect', { length: 4, head: 0.19 }, ['weir-range']],
@@ -168,11 +182,17 @@ describe('notes', () => {
     ['weirGeneric', { length: 2, head: 0.7, coefficient: 3, exponent: 1.5 }, []],
     ['weirVNotch', { angle: 22, head: 1 }, ['weir-range']],
     ['weirVNotch', { angle: 110, head: 1 }, ['weir-range']],
-    ['orificeCircular', { diameter: 2, head: 0.9 }, ['low-orifice-head']],
+    ['orificeCircular', { diameter: 2, head: 0.9 }, ['part-full-orifice']],
     ['orificeRect', { height: 2, width: 9, head: 1 }, []],
   ])('%s %j has %j', (structureType, inputs, expected) => {
     expect(codes(solveUS(structureType, 'flow', inputs))).toEqual(expected);
   });
+});
+
+test('a solved cross slope of 20% or more is noted', () => {
+  const road = { roadSlope: 0.02, spread: 5, n: 0.016 };
+  const flow = flowOf('gutterUniform', { ...road, crossSlope: 0.3 });
+  expect(codes(solveUS('gutterUniform', 'crossSlope', { ...road, flow }))).toEqual(['steep-slope']);
 });
 
 describe('inputs', () => {
@@ -202,6 +222,13 @@ describe('inputs', () => {
     {},
     { structureType: 'constructor' },
     { structureType: 'weirRect', solveFor: 'n' },
+    {
+      structureType: 'weirRect',
+      solveFor: 'flow',
+      unitSystem: 'SI',
+      inputs: { length: 1, head: 1 },
+      choices: { contractions: 'three' },
+    },
   ])('the request %j is invalid', (request) => expect(solve(request).errorCode).toBe('invalid-input'));
 
   test('those that the calculation does not use are ignored', () => {

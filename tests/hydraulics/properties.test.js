@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { FAMILIES, solve, STRUCTURES } from '../../src/hydraulics';
-import { between, KNOWN, SEEDED } from '../support/arbitraries';
+import { FAMILIES, solve, structureOf, STRUCTURES } from '../../src/hydraulics';
+import { between, KNOWN, SEEDED, VARIANTS } from '../support/arbitraries';
 import { siToUS } from '../support/conversions';
 import { ALL_CALCULATIONS, hide, STRUCTURE_TYPES, unknownsOf } from '../support/examples';
-import { byHand } from '../support/handFormulas';
+import { byHand, criticalByHand } from '../support/handFormulas';
 import { relativeError, solveIn } from '../support/solving';
 
 const check = (...property) => fc.assert(fc.property(...property), SEEDED);
@@ -21,28 +21,131 @@ test('there are 8 families, 14 structures and 48 calculations', () => {
   for (const { type, unknowns } of STRUCTURES) expect(Object.keys(unknowns)).toEqual(unknownsOf(type));
 });
 
-test.each(ALL_CALCULATIONS)(
-  '$structureType: a hidden $solveFor comes back',
-  ({ structureType, solveFor }) => {
-    check(KNOWN[structureType], unitSystem, (known, system) => {
-      const { flow, ...geometry } = byHand(structureType, system, known);
-      fc.pre(flow < 1e6);
-      const { inputs, answer } = hide(structureType, solveFor, { ...known, flow });
-      const { outputs } = solveIn(system, structureType, solveFor, inputs);
-      expect(relativeError(outputs[solveFor], answer)).toBeLessThan(1e-7);
-      expectOutputs(outputs, geometry, 1e-6);
+const everyUnknown = (variants) =>
+  variants.flatMap((variant) =>
+    unknownsOf(variant.structureType).map((solveFor) => ({ ...variant, solveFor })),
+  );
+
+// A box's height is not found from the depth in it, and has a test of its own.
+const isBoxHeight = ({ choices, solveFor }) => choices.top === 'closed' && solveFor === 'height';
+
+/** `restate(values)` swaps variables for stand-ins. */
+function expectRecovered({ structureType, choices, known: arbitrary, solveFor }, restate = () => ({})) {
+  check(arbitrary, unitSystem, (known, system) => {
+    const { flow, ...geometry } = byHand(structureType, system, known, choices);
+    fc.pre(flow < 1e6);
+    const { inputs, answer } = hide(structureType, solveFor, { ...known, flow });
+    const restated = { ...inputs, ...restate({ ...known, ...geometry }) };
+    const { outputs } = solveIn(system, structureType, solveFor, restated, choices);
+    const stoodFor = Object.keys(inputs).filter((key) => restated[key] === undefined);
+    expectOutputs(
+      outputs,
+      { [solveFor]: answer, ...Object.fromEntries(stoodFor.map((key) => [key, inputs[key]])) },
+      1e-7,
+    );
+    expectOutputs(outputs, geometry, 1e-6);
+  });
+}
+
+test.each(everyUnknown(VARIANTS).filter((variant) => !isBoxHeight(variant)))(
+  '$structureType $choices: a hidden $solveFor comes back',
+  (variant) => expectRecovered(variant),
+);
+
+const isClosed = ({ structureType, choices }) => structureType.endsWith('Pipe') || choices.top === 'closed';
+const isManning = ({ structureType, solveFor }) => /Pipe|Channel/.test(structureType) && solveFor === 'slope';
+const isComposite = ({ structureType }) => structureType === 'gutterComposite';
+
+const percentFull = ({ depthRatio }) => ({ depth: undefined, depthRatio });
+const curbDepth = ({ depth }) => ({ spread: undefined, depth });
+const velocityForFlow = ({ velocity }) => ({ flow: undefined, velocity });
+function depression({ gutterSlope, crossSlope, gutterWidth }) {
+  fc.pre(gutterSlope >= crossSlope);
+  return { gutterSlope: undefined, depression: (gutterSlope - crossSlope) * gutterWidth };
+}
+
+describe.each([
+  ['percent full', isClosed, ['depth', 'height'], [percentFull]],
+  ['a depression', isComposite, [], [depression]],
+  [
+    'the depth at the curb',
+    ({ structureType }) => structureType.startsWith('gutter'),
+    ['spread'],
+    [curbDepth],
+  ],
+  ['a depression and the depth at the curb', isComposite, ['spread'], [depression, curbDepth]],
+  [
+    'the depth above the invert',
+    ({ structureType, choices }) => /orifice(Rect|Circular)/.test(structureType) && !choices.opening,
+    ['head'],
+    [({ depth }) => ({ head: undefined, depth })],
+  ],
+  ['velocity for flow', isManning, [], [velocityForFlow]],
+  ['velocity for depth', isManning, [], [({ velocity }) => ({ depth: undefined, velocity })]],
+  [
+    'velocity and percent full',
+    (variant) => isManning(variant) && isClosed(variant),
+    [],
+    [velocityForFlow, percentFull],
+  ],
+])('given %s', (name, applies, notFor, swaps) => {
+  test.each(
+    everyUnknown(VARIANTS).filter((variant) => applies(variant) && !notFor.includes(variant.solveFor)),
+  )('$structureType $choices: a hidden $solveFor comes back', (variant) =>
+    expectRecovered(variant, (values) => {
+      // Every slot taller than the water passes the same flow.
+      fc.pre(variant.solveFor !== 'height' || values.depth > values.height);
+      return Object.assign({}, ...swaps.map((swap) => swap(values)));
+    }),
+  );
+});
+
+test('a box’s height keeps its freeboard and carries the flow when full, and no lower one does', () => {
+  check(KNOWN.rectChannel, fc.oneof(fc.constant(0), between(0.001, 2)), (known, freeboard) => {
+    const { flow } = byHand('rectChannel', 'US', known);
+    fc.pre(flow < 1e6);
+    const { outputs } = solveIn(
+      'US',
+      'rectChannel',
+      'height',
+      { ...known, flow, freeboard },
+      { top: 'closed' },
+    );
+    const { height } = outputs;
+    const { fullFlow } = byHand('rectChannel', 'US', { ...known, height }, { top: 'closed' });
+    expect(Math.min(fullFlow / flow, height / (known.depth + freeboard))).toBeCloseTo(1, 7);
+    expect(relativeError(outputs.depth, known.depth)).toBeLessThan(1e-7);
+  });
+});
+
+test.each(['circularPipe', 'ellipticalPipe', 'trapChannel', 'vChannel'])(
+  '%s: critical depth and slope are those found by hand',
+  (structureType) => {
+    check(KNOWN[structureType], (known) => {
+      const { outputs } = solveIn('SI', structureType, 'flow', known);
+      const critical = criticalByHand(structureType, 'SI', known);
+      const fill = critical.criticalDepth / (known.diameter ?? known.rise ?? Infinity);
+      fc.pre(outputs !== undefined && (fill < 0.89 || fill > 0.98));
+      expectOutputs(outputs, fill < 0.89 ? critical : { criticalDepth: critical.criticalDepth }, 1e-6);
+      expect('criticalSlope' in outputs).toBe(fill < 0.89);
     });
   },
 );
 
-test.each(['circularPipe', 'ellipticalPipe', 'trapChannel', 'vChannel'])(
-  '%s: at critical depth Q²·T = g·A³',
-  (structureType) => {
-    check(KNOWN[structureType], (known) => {
-      const { outputs } = solveIn('SI', structureType, 'flow', known);
-      fc.pre(outputs && outputs.criticalDepth < 0.99 * (known.diameter ?? known.rise ?? Infinity));
-      const { area, topWidth } = byHand(structureType, 'SI', { ...known, depth: outputs.criticalDepth });
-      expect(relativeError(outputs.flow ** 2 * topWidth, 9.81 * area ** 3)).toBeLessThan(1e-6);
+test.each(everyUnknown(VARIANTS).filter(({ solveFor }) => solveFor !== 'flow'))(
+  '$structureType $choices: a refusal of $solveFor names its true side and limit',
+  ({ structureType, choices, known: arbitrary, solveFor }) => {
+    check(arbitrary, between(1e-9, 1e6), (known, flow) => {
+      const at = (trial) => solveIn('SI', structureType, solveFor, { ...known, flow: trial }, choices);
+      const { status, errorCode, limit, limitSide } = at(flow);
+      expect(errorCode ?? status).toMatch(/^(solved|no-solution)$/);
+      if (status === 'solved' || limit > 9e5) return;
+      const outward = limitSide === 'most' ? 1.001 : 0.999;
+      expect([flow > limit, at(limit).status, at(limit * outward).limitSide]).toEqual([
+        limitSide === 'most',
+        'solved',
+        limitSide,
+      ]);
     });
   },
 );
@@ -89,22 +192,24 @@ const numbersIn = (value) =>
     ? Object.values(value).flatMap(numbersIn)
     : [value].filter((leaf) => typeof leaf === 'number');
 
-test.each(STRUCTURES)(
-  '$type: no input throws or gives a number that is not finite',
-  ({ type, variables }) => {
+test.each(VARIANTS)(
+  '$structureType $choices: no input throws or gives a number that is not finite',
+  ({ structureType: type, choices }) => {
+    const { variables, standIns } = structureOf(type, choices);
     const extreme = ({ min, max }) =>
       fc.oneof(
-        { weight: 6, arbitrary: between(min || 1e-12, max) },
+        { weight: 6, arbitrary: between(Math.max(min, 1e-12), max) },
         { weight: 4, arbitrary: fc.constantFrom(max, min || Number.MIN_VALUE, min || 1e-160) },
+        { weight: standIns.length, arbitrary: fc.constant(undefined) },
         { weight: 1, arbitrary: fc.oneof(fc.double(), fc.anything()) },
       );
     const inputs = fc.record(
-      Object.fromEntries(variables.map((variable) => [variable.key, extreme(variable)])),
+      Object.fromEntries([...variables, ...standIns].map((variable) => [variable.key, extreme(variable)])),
     );
     const request = fc.record({ solveFor: fc.constantFrom(...unknownsOf(type)), unitSystem, inputs });
     fc.assert(
       fc.property(request, (rest) => {
-        expect(numbersIn(solve({ structureType: type, ...rest })).every(Number.isFinite)).toBe(true);
+        expect(numbersIn(solve({ structureType: type, choices, ...rest })).every(Number.isFinite)).toBe(true);
       }),
       { ...SEEDED, numRuns: 600 },
     );

@@ -1,7 +1,8 @@
-// Worked examples that other people published. Each case names its source.
+// Worked examples that other people published, and some runs of EPA SWMM. Each case names its source.
+import designCases from '../fixtures/design-cases.json';
 import cases from '../fixtures/published-cases.json';
 import { missesOf } from '../support/publishedCases';
 
-test.each(cases)('$id matches its printed values', (published) => {
+test.each([...cases, ...designCases])('$id matches its printed values', (published) => {
   expect(missesOf(published)).toEqual([]);
 });

@@ -17,6 +17,13 @@ const fill = between(0.001, 0.88);
 
 const derived = (shape, derive) => fc.record(shape).map(derive);
 
+/** From a trickle over the invert to deep water. */
+const inWall = (sizeKey, more) =>
+  derived({ [sizeKey]: size, cover: between(0.01, 20), coefficient, ...more }, ({ cover, ...rest }) => ({
+    ...rest,
+    head: (cover - 0.5) * rest[sizeKey],
+  }));
+
 /** Everything but the flow, from a 50 mm pipe a thousandth full to a river. */
 export const KNOWN = {
   circularPipe: derived({ diameter: size, fill, ...bed }, ({ fill: ratio, ...rest }) => ({
@@ -43,7 +50,26 @@ export const KNOWN = {
   weirVNotch: fc.record({ angle: between(20, 119.99), head, coefficient }),
   weirCipolletti: fc.record({ length: size, head }),
   weirGeneric: fc.record({ length: size, head, coefficient: between(1, 4), exponent: between(0.5, 3) }),
-  orificeRect: fc.record({ width: size, height: size, head, coefficient }),
-  orificeCircular: fc.record({ diameter: size, head, coefficient }),
+  orificeRect: inWall('height', { width: size }),
+  orificeCircular: inWall('diameter'),
   orificeGeneric: fc.record({ area: size, head, coefficient }),
 };
+
+const closedBox = derived(
+  { width: size, height: size, fill: between(0.001, 0.999), ...bed },
+  ({ fill: ratio, ...rest }) => ({
+    ...rest,
+    depth: ratio * rest.height,
+  }),
+);
+
+/** Every structure under every option of its choice: { structureType, choices, known }. */
+export const VARIANTS = [
+  ...Object.entries(KNOWN).map(([structureType, known]) => [structureType, {}, known]),
+  ['rectChannel', { top: 'closed' }, closedBox],
+  ...['one', 'two'].map((contractions) => ['weirRect', { contractions }, KNOWN.weirRect]),
+  ...['horizontal', 'submerged'].flatMap((opening) => [
+    ['orificeRect', { opening }, fc.record({ width: size, height: size, head, coefficient })],
+    ['orificeCircular', { opening }, fc.record({ diameter: size, head, coefficient })],
+  ]),
+].map(([structureType, choices, known]) => ({ structureType, choices, known }));

@@ -3,11 +3,14 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
+import { keyNames } from './keys.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
+export const LANDSCAPE = { width: 800, height: 336 };
 
 function findChromium() {
   const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
@@ -20,43 +23,74 @@ function findChromium() {
 
 export const launchChromium = () => chromium.launch({ executablePath: findChromium() });
 
-const KEY_IDS = { '.': 'point', '<': 'backspace' };
+const DOUBLE_TAP = { ms: 320, distance: 40 };
 
-/** What a user does, by test id. Screens beneath the top one stay in the page, so only visible parts count. */
+const isPadKey = (id) => /^key-(?!calc|hide)/.test(id);
+
+/** What a user does by touch, by test id. Screens beneath the top one stay in the page, so only visible parts count. */
 export function userOf(page) {
   const find = (id) => page.getByTestId(id).filter({ visible: true });
-  const tap = (id) => find(id).click();
+  let last = { time: 0 };
 
-  async function type(text) {
-    for (const character of String(text)) await tap(`key-${KEY_IDS[character] ?? character}`);
+  async function centreOf(locator) {
+    await locator.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /** A script is quicker than a person, so it waits where two separate taps would be one double tap. */
+  async function touch(locator, id) {
+    const { x, y } = await centreOf(locator);
+    const isNear = Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.distance;
+    if (isNear && !(isPadKey(id) && isPadKey(last.id)))
+      await setTimeout(Math.max(last.time + DOUBLE_TAP.ms - Date.now(), 0));
+    await page.touchscreen.tap(x, y);
+    last = { id, x, y, time: Date.now() };
+  }
+
+  const tap = (id) => touch(find(id), id);
+
+  /** Taps digits and named keys, as in "11.3 next 1 unit", and counts the taps. */
+  async function press(keys) {
+    const names = keyNames(String(keys));
+    for (const name of names) await tap(`key-${name}`);
+    return names.length;
   }
 
   async function fill(values) {
     for (const [key, value] of Object.entries(values)) {
       await tap(`field-${key}`);
-      await type(value);
+      await press(value);
     }
   }
 
-  async function solve({ structureType, solveFor, inputs }) {
+  async function solve({ structureType, choices = {}, solveFor, inputs }) {
     await tap(`structure-${structureType}`);
+    for (const choice of Object.entries(choices)) await tap(`choice-${choice.join('-')}`);
     await tap(`solve-for-${solveFor}`);
     await fill(inputs);
     await tap('key-calc');
   }
 
+  const value = async (key) => ((await find(`value-${key}`).count()) ? find(`value-${key}`).innerText() : '');
+
   return {
     page,
     find,
+    centreOf,
+    touch,
     tap,
-    type,
+    press,
     fill,
     solve,
-    back: () => page.getByRole('button', { name: 'Go back' }).click(),
+    value,
+    values: (...keys) => Promise.all(keys.map(value)),
+    text: async (id) => (await find(id).innerText()).replace(/[\s\u200b]+/g, ' ').trim(),
+    back: () => touch(page.getByRole('button', { name: 'Go back' })),
     sees: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
-    value: async (key) => ((await find(`value-${key}`).count()) ? find(`value-${key}`).innerText() : ''),
     role: async (key) => (await find(`field-${key}`).getAttribute('aria-label')).split(', ').pop(),
-    focusedKey: () => page.evaluate(() => document.querySelector('[aria-current]')?.dataset.testid.slice(6)),
+    focusedKey: () =>
+      page.evaluate(() => document.querySelector('[aria-current=true]')?.dataset.testid.slice(6)),
   };
 }
 
@@ -72,7 +106,7 @@ export async function startApp() {
 
   /** A fresh install. `prepare(page)` runs before the app loads. */
   async function open({ prepare, ...options } = {}) {
-    const context = await browser.newContext({ viewport: PHONE, ...options });
+    const context = await browser.newContext({ viewport: PHONE, hasTouch: true, ...options });
     context.setDefaultTimeout(15_000);
     const page = await context.newPage();
     await prepare?.(page);

@@ -33,12 +33,52 @@ export function assertNear(text, expected, share) {
   assert.ok(Math.abs(Number(text) / expected - 1) <= share, `${text} is not within ${share} of ${expected}`);
 }
 
-/** Waits until an element lies between the selector and the dock. */
-export const inView = (user, id) =>
-  user.page.waitForFunction((testId) => {
-    const box = (name) => document.querySelector(`[data-testid="${name}"]`).getBoundingClientRect();
-    return box(testId).top >= box('solve-for-flow').bottom && box(testId).bottom <= box('open-info').top;
-  }, id);
+/** Those of these elements that cannot be seen whole, without scrolling. */
+const outOfView = (user, ids) =>
+  user.page.evaluate(async (testIds) => {
+    const shareSeen = (element) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([{ intersectionRatio }]) => resolve(intersectionRatio)).observe(element),
+      );
+    const elements = testIds.map((id) => document.querySelector(`[data-testid="${id}"]`));
+    const shares = await Promise.all(elements.map((element) => (element ? shareSeen(element) : 0)));
+    return testIds.filter((id, index) => shares[index] < 0.98);
+  }, ids);
+
+export const assertInView = async (user, ...ids) => assert.deepEqual(await outOfView(user, ids), []);
+
+/** Raw touches, for gestures and overlapping thumbs. */
+export async function fingersOf(user) {
+  const devtools = await user.page.context().newCDPSession(user.page);
+  const touch = (type, touchPoints = [], timestamp) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+
+  /** The events carry their own times, so a busy machine cannot turn quick taps into slow ones. */
+  async function quickTaps(...points) {
+    await user.page.waitForTimeout(350);
+    const start = Date.now() / 1000;
+    for (const [index, point] of points.entries()) {
+      await touch('touchStart', [point], start + 0.15 * index);
+      await touch('touchEnd', [], start + 0.15 * index + 0.05);
+      await user.page.waitForTimeout(150);
+    }
+    await user.page.waitForTimeout(350);
+  }
+
+  async function doubleTap(id) {
+    const { x, y } = await user.centreOf(user.find(id));
+    await quickTaps({ x, y }, { x: x + 4, y: y + 6 });
+  }
+
+  async function swipeLeft(id) {
+    const { x, y } = await user.centreOf(user.find(id));
+    await touch('touchStart', [{ x: x + 100, y }]);
+    for (let step = 1; step <= 10; step++) await touch('touchMove', [{ x: x + 100 - 20 * step, y }]);
+    await touch('touchEnd');
+  }
+
+  return { touch, quickTaps, doubleTap, swipeLeft };
+}
 
 export async function saveAs(user, name, notes = '') {
   await user.tap('open-save');

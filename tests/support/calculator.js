@@ -1,50 +1,73 @@
 import { createStore } from '../../src/store';
-import { selectCalculation, selectFields, selectPad } from '../../src/store/calculatorSelectors';
-import { calculatorEvents as events } from '../../src/store/calculatorSlice';
-import { chooseUnits, openStructure, pressKey } from '../../src/store/calculatorThunks';
-import { saveCalculation } from '../../src/store/savedSlice';
+import {
+  selectCalculation,
+  selectFocusKey,
+  selectOutcome,
+  selectPad,
+  selectRows,
+  selectStatus,
+} from '../../src/store/calculator/selectors';
+import { calculatorEvents as events } from '../../src/store/calculator/slice';
+import { chooseUnits, openStructure, pressKey } from '../../src/store/calculator/thunks';
+import { loadDrafts } from '../../src/store/draftsSlice';
+import { loadSaved, saveCalculation, selectRecord } from '../../src/store/savedSlice';
+import { loadSettings } from '../../src/store/settingsSlice';
+import { keyNames } from './keys';
 
-const KEYS = { '.': 'point', '<': 'backspace' };
+const UNIT_KEY = /^(unit|base-unit|mgd|full|as-\w+)$/;
 
-/** Works the store as the Calculator does. In `press`, "11.3 next 2 unit" is digits and named keys. */
-export function openCalculator(structureType, solveFor, store = createStore()) {
-  const { dispatch, getState } = store;
-  dispatch(openStructure(structureType));
-  if (solveFor) dispatch(events.unknownChosen(solveFor));
+/** Works the store as the Calculator does. Each action gives the calculator back, so that they chain. */
+export function calculatorOf(store) {
+  const select = (selector) => () => selector(store.getState());
+  function send(...actions) {
+    actions.forEach((action) => store.dispatch(action));
+    return calculator;
+  }
 
   const calculator = {
     store,
-    press(keys) {
-      const names = keys.split(' ').flatMap((word) => (/^[a-z]/.test(word) ? [word] : [...word]));
-      names.forEach((name) => dispatch(pressKey(KEYS[name] ?? name)));
-      return calculator;
-    },
+    /** Digits and named keys: "11.3 next 2 unit". */
+    press: (keys) =>
+      send(...keyNames(keys).map((name) => (UNIT_KEY.test(name) ? events.unitKeyPressed : pressKey)(name))),
     /** Characters from a keyboard. */
-    type(text) {
-      [...text].forEach((character) => dispatch(pressKey(character === '.' ? 'point' : character)));
-      return calculator;
+    type: (text) => send(...[...text].map((character) => pressKey(character === '.' ? 'point' : character))),
+    fill: (values) =>
+      Object.entries(values).reduce((self, [key, value]) => self.at(key).press(String(value)), calculator),
+    act: (event, payload) => send(events[event](payload)),
+    solveFor: (key) => send(events.unknownChosen(key)),
+    choose: (choices) => send(events.optionChosen(choices)),
+    at: (key) => send(events.fieldFocused(key)),
+    units: (system) => send(chooseUnits(system)),
+    save(name, more) {
+      const calculation = calculator.calculation();
+      const shown = selectRecord(store.getState(), calculation.record?.id);
+      return store.dispatch(saveCalculation({ calculation, name, notes: '', shown, ...more })).unwrap();
     },
-    solveFor(key) {
-      dispatch(events.unknownChosen(key));
-      return calculator;
-    },
-    at(key) {
-      dispatch(events.fieldFocused(key));
-      return calculator;
-    },
-    units(system) {
-      dispatch(chooseUnits(system));
-      return calculator;
-    },
-    save: (name, more) =>
-      dispatch(saveCalculation({ calculation: calculator.calculation(), name, notes: '', ...more })).unwrap(),
-    calculation: () => selectCalculation(getState()),
-    fields: () => selectFields(getState()),
-    field: (key) => calculator.fields().find((field) => field.key === key),
-    focusedKey: () => getState().calculator.focusKey,
-    pad: () => selectPad(getState()),
+    calculation: select(selectCalculation),
+    rows: select(selectRows),
+    row: (key) => calculator.rows().find((row) => row.key === key),
+    /** Rows as they read: "6 in". */
+    shown: (...keys) => keys.map(calculator.row).map(({ text, unit }) => `${text} ${unit}`.trim()),
+    focusedKey: select(selectFocusKey),
+    pad: select(selectPad),
+    status: select(selectStatus),
+    outcome: select(selectOutcome),
   };
   return calculator;
+}
+
+export function openCalculator(structureType, solveFor, store = createStore()) {
+  store.dispatch(openStructure(structureType));
+  return solveFor ? calculatorOf(store).solveFor(solveFor) : calculatorOf(store);
+}
+
+/** A store as after a restart. */
+export async function launch() {
+  // The last run's writes get into the queue first.
+  await new Promise(setImmediate);
+  const store = createStore();
+  await Promise.all([loadSettings, loadDrafts, loadSaved].map((load) => store.dispatch(load())));
+  return store;
 }
 
 /** Acceptance check 1: a 2 ft pipe, half full. */

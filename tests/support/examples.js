@@ -4,7 +4,7 @@ const bed = { slope: 0.005, n: 0.013 };
 const banks = { leftSlope: 4, rightSlope: 3 };
 const road = { crossSlope: 0.02, roadSlope: 0.01, spread: 8, n: 0.016 };
 
-/** Each structure's unknowns, and one ordinary case in feet. */
+/** Each structure's unknowns, and one ordinary case, in feet or in metres, with its coefficient at the default. */
 const CASES = {
   circularPipe: [['flow', 'depth', 'diameter', 'slope'], { depth: 1.2, diameter: 2, ...bed }],
   ellipticalPipe: [['flow', 'depth', 'slope'], { depth: 1.2, span: 3.2, rise: 2, ...bed }],
@@ -16,13 +16,13 @@ const CASES = {
     ['flow', 'crossSlope', 'roadSlope', 'spread'],
     { ...road, gutterWidth: 2, gutterSlope: 0.1 },
   ],
-  weirRect: [['flow', 'length', 'head'], { length: 4, head: 0.8, coefficient: 3.2 }],
-  weirVNotch: [['flow', 'angle', 'head'], { angle: 60, head: 0.8, coefficient: 0.59 }],
+  weirRect: [['flow', 'length', 'head'], { length: 4, head: 0.8 }],
+  weirVNotch: [['flow', 'angle', 'head'], { angle: 60, head: 0.8 }],
   weirCipolletti: [['flow', 'length', 'head'], { length: 4, head: 0.8 }],
   weirGeneric: [['flow', 'length', 'head'], { length: 4, head: 0.8, coefficient: 2.7, exponent: 1.6 }],
-  orificeRect: [['flow', 'height', 'head'], { height: 0.5, width: 1.2, head: 2, coefficient: 0.62 }],
-  orificeCircular: [['flow', 'diameter', 'head'], { diameter: 0.75, head: 2, coefficient: 0.62 }],
-  orificeGeneric: [['flow', 'area', 'head'], { area: 0.4, head: 2, coefficient: 0.62 }],
+  orificeRect: [['flow', 'height', 'head'], { height: 0.5, width: 1.2, head: 2 }],
+  orificeCircular: [['flow', 'diameter', 'head'], { diameter: 0.75, head: 2 }],
+  orificeGeneric: [['flow', 'area', 'head'], { area: 0.4, head: 2 }],
 };
 
 export const STRUCTURE_TYPES = Object.keys(CASES);
@@ -36,10 +36,10 @@ export function hide(structureType, solveFor, known) {
   return { inputs, answer };
 }
 
-export function example(structureType, solveFor) {
+export function example(structureType, solveFor, unitSystem = 'US') {
   const [, known] = CASES[structureType];
-  const flow = Number(byHand(structureType, 'US', known).flow.toPrecision(7));
-  return { structureType, solveFor, ...hide(structureType, solveFor, { flow, ...known }) };
+  const flow = Number(byHand(structureType, unitSystem, known).flow.toPrecision(7));
+  return { structureType, solveFor, known, ...hide(structureType, solveFor, { flow, ...known }) };
 }
 
 export const ALL_CALCULATIONS = STRUCTURE_TYPES.flatMap((structureType) =>

@@ -2,8 +2,8 @@
 const { PI, sqrt, sin, cos, tan, acos } = Math;
 
 const CONSTANTS = {
-  US: { k: 1.486, Ku: 0.56, cipolletti: 3.367, g: 32.174 },
-  SI: { k: 1, Ku: 0.376, cipolletti: 1.859, g: 9.81 },
+  US: { k: 1.486, Ku: 0.56, cipolletti: 3.367, Cw: 3.33, g: 32.174, gamma: 62.4 },
+  SI: { k: 1, Ku: 0.376, cipolletti: 1.859, Cw: 1.84, g: 9.81, gamma: 9810 },
 };
 
 function circle({ diameter: D, depth: y }) {
@@ -44,13 +44,32 @@ const trapezoid = ({ width: b = 0, depth: y, leftSlope: zL = 0, rightSlope: zR =
   topWidth: b + (zL + zR) * y,
 });
 
+const box = (values) =>
+  values.depth < values.height
+    ? trapezoid(values)
+    : { area: values.width * values.height, wettedPerimeter: 2 * (values.width + values.height) };
+
+/** `top` names the inside height of a closed section. */
 const manning =
-  (shape) =>
-  (values, { k, g }) => {
+  (shape, top) =>
+  (values, { k, g, gamma }) => {
+    const { n, slope: S, depth: y } = values;
+    const flowIn = ({ area: A, wettedPerimeter: P }) => (k / n) * A * (A / P) ** (2 / 3) * sqrt(S);
     const wetted = shape(values);
-    const velocity = (k / values.n) * (wetted.area / wetted.wettedPerimeter) ** (2 / 3) * sqrt(values.slope);
-    const froude = velocity / sqrt((g * wetted.area) / wetted.topWidth);
-    return { ...wetted, flow: velocity * wetted.area, froude };
+    const flow = flowIn(wetted);
+    const V = flow / wetted.area;
+    const fullFlow = top && flowIn(shape({ ...values, depth: values[top] }));
+    return {
+      ...wetted,
+      flow,
+      ...(wetted.topWidth && { froude: V / sqrt((g * wetted.area) / wetted.topWidth) }),
+      velocityHead: (V * V) / (2 * g),
+      specificEnergy: y + (V * V) / (2 * g),
+      shear: (gamma * wetted.area * S) / wetted.wettedPerimeter,
+      ...(top
+        ? { depthRatio: y / values[top], fullFlow, flowRatio: flow / fullFlow }
+        : { maxShear: gamma * y * S }),
+    };
   };
 
 const uniformGutter = ({ n, crossSlope: Sx, roadSlope: SL, spread: T }, { Ku }) => ({
@@ -71,30 +90,60 @@ function compositeGutter(values, constants) {
     frontalRatio: Eo,
     depth: T * Sx + a,
     area: (Sx * T * T + a * W) / 2,
+    wettedPerimeter: T * Sx + a + W * sqrt(1 + Sw * Sw) + (T - W) * sqrt(1 + Sx * Sx),
     topWidth: T,
   };
 }
 
+// Each gives an opening's height, the whole of it, and the part under water `d` deep with that part's centroid.
+const slot = ({ width: b, height: h }) => ({
+  height: h,
+  whole: { area: b * h, wettedPerimeter: 2 * (b + h), topWidth: b },
+  under: (d) => [trapezoid({ width: b, depth: d }), d / 2],
+});
+
+const hole = ({ diameter: D }) => ({
+  height: D,
+  whole: { area: (PI * D * D) / 4, wettedPerimeter: PI * D },
+  under(d) {
+    const theta = 2 * acos(1 - (2 * d) / D);
+    const belowCentre = (2 * D * sin(theta / 2) ** 3) / (3 * (theta - sin(theta)));
+    return [circle({ diameter: D, depth: d }), D / 2 - belowCentre];
+  },
+});
+
 const orifice =
-  (opening) =>
-  (values, { g }) => ({
-    ...opening(values),
-    flow: values.coefficient * opening(values).area * sqrt(2 * g * values.head),
-  });
+  (shape) =>
+  (values, { g, Cw }, { opening = 'wall' }) => {
+    const { coefficient: Cd = 0.6, head: H } = values;
+    const { height, whole, under } = shape(values);
+    const full = Cd * whole.area * sqrt(2 * g * H);
+    if (opening === 'submerged') return { ...whole, flow: full };
+    if (opening === 'horizontal')
+      return { ...whole, flow: Math.min(full, Cw * whole.wettedPerimeter * H ** 1.5) };
+    const depth = H + height / 2;
+    if (depth >= height) return { ...whole, depth, flow: full };
+    const [wetted, centroid] = under(depth);
+    return { ...wetted, depth, flow: Cd * wetted.area * sqrt(2 * g * (depth - centroid)) };
+  };
 
 const FORMULAS = {
-  circularPipe: manning(circle),
-  ellipticalPipe: manning(ellipse),
-  rectChannel: manning(trapezoid),
+  circularPipe: manning(circle, 'diameter'),
+  ellipticalPipe: manning(ellipse, 'rise'),
+  rectChannel: (values, constants, { top }) =>
+    (top === 'closed' ? manning(box, 'height') : manning(trapezoid))(values, constants),
   trapChannel: manning(trapezoid),
   vChannel: manning(trapezoid),
   gutterUniform: uniformGutter,
   gutterComposite: compositeGutter,
-  weirRect: ({ coefficient: C, length: L, head: H }) => ({
-    flow: C * L * H ** 1.5,
-    ...trapezoid({ width: L, depth: H }),
-  }),
-  weirVNotch({ coefficient: Cd, angle, head: H }, { g }) {
+  weirRect({ length: L, head: H, coefficient: C }, { Cw }, { contractions = 'none' }) {
+    const N = ['none', 'one', 'two'].indexOf(contractions);
+    return {
+      flow: (C ?? Cw) * Math.max(L - 0.1 * N * H, L / 2) * H ** 1.5,
+      ...trapezoid({ width: L, depth: H }),
+    };
+  },
+  weirVNotch({ coefficient: Cd = 0.58, angle, head: H }, { g }) {
     const z = tan((angle * PI) / 360);
     return {
       flow: Cd * (8 / 15) * sqrt(2 * g) * z * H ** 2.5,
@@ -106,15 +155,31 @@ const FORMULAS = {
     ...trapezoid({ width: L, depth: H, leftSlope: 0.25, rightSlope: 0.25 }),
   }),
   weirGeneric: ({ coefficient: C, length: L, head: H, exponent: e }) => ({ flow: C * L * H ** e }),
-  orificeRect: orifice(({ width: b, height: h }) => ({ area: b * h, wettedPerimeter: 2 * (b + h) })),
-  orificeCircular: orifice(({ diameter: D }) => ({ area: (PI * D * D) / 4, wettedPerimeter: PI * D })),
-  orificeGeneric: orifice(({ area }) => ({ area })),
+  orificeRect: orifice(slot),
+  orificeCircular: orifice(hole),
+  orificeGeneric: ({ coefficient: Cd = 0.6, area, head: H }, { g }) => ({
+    area,
+    flow: Cd * area * sqrt(2 * g * H),
+  }),
 };
 
 /** The flow and geometry of a fully known structure, in the units of `unitSystem`. */
-export function byHand(structureType, unitSystem, values) {
-  const found = FORMULAS[structureType](values, CONSTANTS[unitSystem]);
+export function byHand(structureType, unitSystem, values, choices = {}) {
+  const found = FORMULAS[structureType](values, CONSTANTS[unitSystem], choices);
   if (found.area) found.velocity = found.flow / found.area;
   if (found.wettedPerimeter) found.hydraulicRadius = found.area / found.wettedPerimeter;
   return found;
+}
+
+/** A pipe's or channel's critical depth and slope, by halving until Q²·T = g·A³. */
+export function criticalByHand(structureType, unitSystem, values) {
+  const at = (depth) => byHand(structureType, unitSystem, { ...values, depth });
+  const { flow: Q } = at(values.depth);
+  let [low, high] = [0, values.diameter ?? values.rise ?? 1e3];
+  for (let step = 0; step < 60; step++) {
+    const { area: A, topWidth: T } = at((low + high) / 2);
+    if (Q * Q * T > CONSTANTS[unitSystem].g * A ** 3) low = (low + high) / 2;
+    else high = (low + high) / 2;
+  }
+  return { criticalDepth: low, criticalSlope: values.slope * (Q / at(low).flow) ** 2 };
 }

@@ -2,10 +2,11 @@ import { solve } from '../../src/hydraulics/index.js';
 import { siToUS, usToSI } from './conversions.js';
 
 /** Solves a published case and lists each printed value that it misses. Jest and the Hermes check share this. */
-export function missesOf({ structureType, solveFor, unitSystem, inputs, expected }) {
+export function missesOf({ structureType, choices, solveFor, unitSystem, inputs, expected }) {
   const isUS = unitSystem === 'US';
   const result = solve({
     structureType,
+    choices,
     solveFor,
     unitSystem,
     inputs: isUS ? usToSI(structureType, inputs) : inputs,

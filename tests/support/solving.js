@@ -4,17 +4,24 @@ import { siToUS, usToSI } from './conversions.js';
 export const relativeError = (actual, expected) => Math.abs(actual / expected - 1);
 
 /** Solves with inputs and outputs in the units of `unitSystem`. */
-export function solveIn(unitSystem, structureType, solveFor, inputs) {
-  if (unitSystem === 'SI') return solve({ structureType, solveFor, unitSystem, inputs });
-  const result = solve({ structureType, solveFor, unitSystem, inputs: usToSI(structureType, inputs) });
+export function solveIn(unitSystem, structureType, solveFor, inputs, choices) {
+  const request = { structureType, choices, solveFor, unitSystem, inputs };
+  if (unitSystem === 'SI') return solve(request);
+  const result = solve({ ...request, inputs: usToSI(structureType, inputs) });
   if (result.outputs) return { ...result, outputs: siToUS(structureType, result.outputs, inputs) };
   return result.limit ? { ...result, limit: siToUS(structureType, { flow: result.limit }).flow } : result;
 }
 
 export const solveUS = (...request) => solveIn('US', ...request);
 
-/** A calculation as the app holds it after Calc, from inputs in US units. */
-export function solvedCalculation({ structureType, solveFor, inputs }) {
-  const request = { structureType, solveFor, unitSystem: 'US', inputs: usToSI(structureType, inputs) };
-  return { ...request, typedDigits: {}, result: solve(request), record: null };
+/** A calculation after Calc, from inputs in US units. It has no entries. */
+export function solvedCalculation({ structureType, choices, solveFor, inputs }) {
+  const request = {
+    structureType,
+    choices,
+    solveFor,
+    unitSystem: 'US',
+    inputs: usToSI(structureType, inputs),
+  };
+  return { ...request, entries: {}, result: solve(request), record: null };
 }

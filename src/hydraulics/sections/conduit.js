@@ -1,30 +1,34 @@
-import { bisect } from '../bisection.js';
+import { findRoot } from '../solving/rootFinder.js';
+import { reachesCrown } from './box.js';
 
 const SLICES = 200;
 const DRAWN_SEGMENTS = 72;
 
 /**
  * A closed section with x = (span/2)·sin φ and y = (rise/2)·(1 − cos φ).
- * `measure(φ)` gives the area and perimeter from the invert up to φ on both sides.
+ * `measure(span, rise, φ)` gives the area and perimeter from the invert up to φ on both sides.
  */
-function conduit(span, rise, measure) {
-  const airAbove = (depth) => Math.max(rise - depth, 0);
+function conduit(span, rise, measure, knownPeak) {
+  const airAbove = (depth) => (reachesCrown(depth, rise) ? 0 : rise - depth);
   // Unlike acos(1 − 2y/rise), this keeps its digits at both invert and crown.
-  const angleAt = (depth) => 2 * Math.atan2(Math.sqrt(depth), Math.sqrt(airAbove(depth)));
+  const angleAt = (depth) => 2 * Math.atan(Math.sqrt(depth / airAbove(depth)));
 
   function at(depth) {
-    const wetted = measure(angleAt(depth));
-    wetted.topWidth = ((2 * span) / rise) * Math.sqrt(depth * airAbove(depth));
-    return wetted;
+    const { area, wettedPerimeter } = measure(span, rise, angleAt(depth));
+    return { area, wettedPerimeter, topWidth: ((2 * span) / rise) * Math.sqrt(depth * airAbove(depth)) };
   }
 
   // Manning flow goes as A^(5/3)/P^(2/3), so it peaks where 2·(dP/dy)/P has risen to 5·T/A.
-  function frictionOverGain(depth) {
+  function frictionOverGain(air) {
+    const depth = rise - air;
     const { area, wettedPerimeter, topWidth } = at(depth);
     const wallLean = ((span / rise) ** 2 * (rise - 2 * depth)) / topWidth;
     const perimeterPerDepth = 2 * Math.sqrt(1 + wallLean ** 2);
     return (2 * perimeterPerDepth * area) / (5 * topWidth * wettedPerimeter);
   }
+
+  let peak = knownPeak;
+  const peakDepth = () => (peak ??= rise - findRoot(frictionOverGain, 1, rise / 100, rise / 4));
 
   function bed(depth) {
     const edge = angleAt(depth);
@@ -34,39 +38,45 @@ function conduit(span, rise, measure) {
     });
   }
 
-  return { crown: rise, at, bed, peakDepth: () => bisect(frictionOverGain, 1, rise / 2, rise) };
+  return { crown: rise, highestSurface: rise, at, bed, peakDepth };
 }
 
 // The subtraction cancels at small angles, where its series is exact to rounding.
-const angleLessSine = (angle) =>
-  angle < 0.01 ? (angle ** 3 / 6) * (1 - angle ** 2 / 20 + angle ** 4 / 840) : angle - Math.sin(angle);
+function angleLessSine(angle) {
+  if (angle >= 0.01) return angle - Math.sin(angle);
+  const square = angle * angle;
+  return ((angle * square) / 6) * (1 - square / 20 + (square * square) / 840);
+}
 
-export const circle = (diameter) =>
-  conduit(diameter, diameter, (angle) => ({
-    area: ((diameter * diameter) / 8) * angleLessSine(2 * angle),
-    wettedPerimeter: diameter * angle,
-    topWidth: 0,
-  }));
+const measureCircle = (diameter, rise, angle) => ({
+  area: ((diameter * diameter) / 8) * angleLessSine(2 * angle),
+  wettedPerimeter: diameter * angle,
+});
+
+const CIRCLE_PEAK = conduit(1, 1, measureCircle).peakDepth();
+
+export const circle = (diameter) => conduit(diameter, diameter, measureCircle, CIRCLE_PEAK * diameter);
 
 /** Simpson's rule over equal steps of φ. Rotating (sin, cos) by one step saves a sine call for each slice. */
-export const ellipse = (span, rise) =>
-  conduit(span, rise, (angle) => {
-    const step = angle / SLICES;
-    const stepSine = Math.sin(step);
-    const stepCosine = Math.cos(step);
-    let sine = 0;
-    let cosine = 1;
-    let areaSum = 0;
-    let arcSum = 0;
-    for (let slice = 0; slice <= SLICES; slice++) {
-      const weight = slice === 0 || slice === SLICES ? 1 : 2 + 2 * (slice % 2);
-      const across = span * cosine;
-      const up = rise * sine;
-      areaSum += weight * sine * sine;
-      arcSum += weight * Math.sqrt(across * across + up * up);
-      const nextSine = sine * stepCosine + cosine * stepSine;
-      cosine = cosine * stepCosine - sine * stepSine;
-      sine = nextSine;
-    }
-    return { area: (span * rise * areaSum * step) / 6, wettedPerimeter: (arcSum * step) / 3, topWidth: 0 };
-  });
+function measureEllipse(span, rise, angle) {
+  const step = angle / SLICES;
+  const stepSine = Math.sin(step);
+  const stepCosine = Math.cos(step);
+  let sine = 0;
+  let cosine = 1;
+  let areaSum = 0;
+  let arcSum = 0;
+  for (let slice = 0; slice <= SLICES; slice++) {
+    const weight = slice === 0 || slice === SLICES ? 1 : 2 + 2 * (slice % 2);
+    const across = span * cosine;
+    const up = rise * sine;
+    areaSum += weight * sine * sine;
+    arcSum += weight * Math.sqrt(across * across + up * up);
+    const nextSine = sine * stepCosine + cosine * stepSine;
+    cosine = cosine * stepCosine - sine * stepSine;
+    sine = nextSine;
+  }
+  return { area: (span * rise * areaSum * step) / 6, wettedPerimeter: (arcSum * step) / 3 };
+}
+
+export const ellipse = (span, rise) => conduit(span, rise, measureEllipse);

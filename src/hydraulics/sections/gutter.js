@@ -21,16 +21,15 @@ export function gutter({ crossSlope, gutterWidth = 0, gutterSlope = crossSlope }
     };
   }
 
-  function bed(depth) {
+  function spreadAt(depth) {
     const panDepth = Math.min(depth, panRise);
-    const pan = panDepth / gutterSlope;
-    return [
-      [0, depth],
-      [0, 0],
-      [pan, panDepth],
-      [pan + (depth - panDepth) / crossSlope, depth],
-    ];
+    return panDepth / gutterSlope + (depth - panDepth) / crossSlope;
   }
 
-  return { across, atSpread, bed };
+  const bed = (depth) => [
+    [0, depth],
+    ...[0, Math.min(depth, panRise), depth].map((height) => [spreadAt(height), height]),
+  ];
+
+  return { across, atSpread, spreadAt, bed };
 }

@@ -1,16 +1,17 @@
-import { fromFormula, power } from '../inversion.js';
-import { steepSlope, withinGutter } from '../notes.js';
-import { outputsNamed, SECTION_OUTPUTS, withFlow } from '../outputs.js';
+import { note } from '../notes.js';
+import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../quantities/outputs.js';
+import { flow, length, roughness, slope, usually } from '../quantities/variables.js';
 import { gutter } from '../sections/gutter.js';
-import { moreThan } from '../validation.js';
-import { flow, length, roughness, slope } from '../variables.js';
+import { byForwardFormula, byPowerLaw, bySearch } from '../solving/inversion.js';
+import { BRACKET_FLOOR, exceeds } from '../solving/rootFinder.js';
 import { hec22 } from './references.js';
+import { moreThan } from './rules.js';
 
 const DRAWN_CURB = 1.2;
 
 /** HEC-22 eq. 5.2, for a triangle of water against a curb. */
 const triangleFlow = (crossSlope, spread, { n, roadSlope }, constants) =>
-  (constants.gutter / n) * crossSlope ** (5 / 3) * Math.sqrt(roadSlope) * spread ** (8 / 3);
+  (constants.gutter / n) * (crossSlope * spread) ** (5 / 3) * spread * Math.sqrt(roadSlope);
 
 /**
  * HEC-22 eqs. 5.6 to 5.8 in an equal form that holds at T = W and below, where Qs/(1 − Eo) is 0/0.
@@ -28,25 +29,39 @@ function splitFlow(values, constants) {
 }
 
 const roadVariables = [
-  flow,
+  usually(flow, 5e-4, 1),
   slope(
     'crossSlope',
     'Cross slope',
     'Sx',
     'The pavement’s fall toward the curb divided by its width. 2% is 0.02.',
-    { slip: 'percent-as-slope' },
+    { usual: [0.003, 0.15] },
   ),
-  slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.'),
-  length('spread', 'Spread', 'T', 'The width of the water, from the face of the curb out across the road.'),
+  slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.', {
+    usual: [0.002, 0.16],
+  }),
+  length('spread', 'Spread', 'T', 'The width of the water, from the face of the curb out across the road.', {
+    usual: [0.3, 12],
+  }),
 ];
+
+const curbDepth = (relation) =>
+  length('depth', 'Depth at curb', 'd', 'The depth of water against the curb, in place of the spread.', {
+    shortLabel: 'Depth',
+    standsFor: 'spread',
+    resolve: (values) => gutter(values).spreadAt(values.depth),
+    relation,
+    keyUnit: 'small',
+    keyWords: 'at curb',
+    usual: [0.02, 0.3],
+  });
 
 const gutterOutputs = (...more) =>
   outputsNamed([...SECTION_OUTPUTS, 'depth', ...more], {
     depth: {
       label: 'Depth at curb',
-      symbol: 'd',
+      shortLabel: 'Depth at curb',
       help: 'The depth of water against the curb.',
-      isHighlight: true,
     },
     wettedPerimeter: {
       help: 'The length of road and curb that the water touches. The flow formula does not use it.',
@@ -54,7 +69,17 @@ const gutterOutputs = (...more) =>
   });
 
 const road = {
-  measure: (values) => withFlow(gutter(values).atSpread(values.spread), values.flow),
+  measure(values) {
+    const wetted = gutter(values).atSpread(values.spread);
+    const outputs = measureSection(wetted, values.flow);
+    outputs.depth = wetted.depth;
+    return outputs;
+  },
+  notes: [
+    note('steep-slope', ({ roadSlope }) => roadSlope),
+    note('steep-slope', (values, solved) => solved.crossSlope),
+  ],
+  rating: { levelKey: 'spread' },
   constants: ['gutter'],
   assumptions: [
     'Steady, uniform flow on a continuous grade, with no inlet control, ponding or tailwater.',
@@ -85,11 +110,16 @@ export const gutterUniform = {
   name: 'Uniform gutter',
   subtype: 'Uniform',
   variables: [...roadVariables, roughness],
-  rules: [],
+  standIns: [curbDepth('T = d/Sx')],
   flow: (values, constants) => triangleFlow(values.crossSlope, values.spread, values, constants),
-  unknowns: { flow: fromFormula, crossSlope: power(5 / 3), roadSlope: power(1 / 2), spread: power(8 / 3) },
+  unknowns: {
+    flow: byForwardFormula,
+    // At a fixed depth, a steeper road holds a narrower triangle.
+    crossSlope: ({ depth }) => ({ power: depth ? -1 : 5 / 3 }),
+    roadSlope: byPowerLaw(1 / 2),
+    spread: byPowerLaw(8 / 3),
+  },
   outputs: gutterOutputs(),
-  notes: [steepSlope('roadSlope')],
   formulas: [
     'Q = (Ku/n)·Sx^(5/3)·SL^(1/2)·T^(8/3)',
     'd = T·Sx;  A = T·d/2;  P = d + T·√(1 + Sx²)',
@@ -100,14 +130,41 @@ export const gutterUniform = {
   icon: { wall: 'M1 8h5v17l25-11', water: 'M6 16v9l20-9z' },
 };
 
-// Plans give the pan as a depression at the curb, so Sw can be read and typed that way too.
-const depression = {
-  name: 'depression',
-  dimension: 'length',
-  needs: ['crossSlope', 'gutterWidth'],
-  from: (gutterSlope, { crossSlope, gutterWidth }) => (gutterSlope - crossSlope) * gutterWidth,
-  to: (drop, { crossSlope, gutterWidth }) => crossSlope + drop / gutterWidth,
+const depression = length(
+  'depression',
+  'Depression',
+  'a',
+  'How far the pan drops below the line of the pavement at the curb, in place of the gutter slope. It holds when Sx or W changes.',
+  {
+    includesMin: true,
+    standsFor: 'gutterSlope',
+    resolve: (values) => values.crossSlope + values.depression / values.gutterWidth,
+    relation: 'Sw = Sx + a/W',
+    keyUnit: 'small',
+    keyWords: 'depression',
+    usual: [0.01, 0.11],
+  },
+);
+
+const panIsNotTooSteep = {
+  code: 'pan-too-steep',
+  keys: ['depression'],
+  isBroken: ({ crossSlope = BRACKET_FLOOR, depression: drop, gutterWidth }) =>
+    depression.resolve({ crossSlope, depression: drop, gutterWidth }) > 1,
+  sentence: () => 'Too deep for this gutter width: the gutter slope would be over 100 %.',
 };
+
+const depthReachesPavement = {
+  code: 'inside-pan',
+  keys: ['depth'],
+  isBroken: ({ depth, gutterWidth, gutterSlope }, solveFor) =>
+    solveFor === 'crossSlope' &&
+    depth * gutterWidth * gutterSlope > 0 &&
+    !exceeds(depth, gutterWidth * gutterSlope),
+  sentence: () => 'This depth stays inside the gutter, where the cross slope has no effect on the flow.',
+};
+
+const isInsidePan = ({ values }) => !exceeds(values.spread, values.gutterWidth);
 
 export const gutterComposite = {
   ...road,
@@ -118,35 +175,55 @@ export const gutterComposite = {
     ...roadVariables,
     length('gutterWidth', 'Gutter width', 'W', 'The width of the depressed pan, from the face of the curb.', {
       shortLabel: 'Gutter',
+      usual: [0.2, 1.6],
     }),
     slope(
       'gutterSlope',
       'Gutter slope',
       'Sw',
-      'The pan’s whole slope: Sw = Sx + a/W, where a is the depression at the curb. With Sx and W entered, you can type a and press the depression key. Sw then keeps that depression when Sx or W changes.',
-      { alias: depression, slip: 'percent-as-slope' },
+      'The pan’s whole slope: Sw = Sx + a/W, where a is the depression at the curb.',
+      { usual: [0.035, 0.35] },
     ),
     roughness,
   ],
-  rules: [moreThan('spread', 'gutterWidth')],
+  standIns: [depression, curbDepth('T = W + (d − W·Sw)/Sx, or d/Sw inside the pan')],
+  rules: [moreThan('spread', 'gutterWidth'), panIsNotTooSteep, depthReachesPavement],
   flow(values, constants) {
     const { overPan, overPavement } = splitFlow(values, constants);
     return overPan + overPavement;
   },
-  unknowns: { flow: fromFormula, crossSlope: fromFormula, roadSlope: power(1 / 2), spread: fromFormula },
+  unknowns: {
+    flow: byForwardFormula,
+    crossSlope: ({ depression: drop = 0, gutterWidth }) => ({ highest: 1 - drop / gutterWidth }),
+    roadSlope: byPowerLaw(1 / 2),
+    spread: bySearch,
+  },
   outputs: gutterOutputs('frontalRatio'),
   measure(values, constants) {
     const { overPan, overPavement } = splitFlow(values, constants);
-    return { ...road.measure(values), frontalRatio: overPan / (overPan + overPavement) };
+    const outputs = road.measure(values);
+    outputs.frontalRatio = overPan / (overPan + overPavement);
+    return outputs;
   },
-  notes: [withinGutter, steepSlope('roadSlope')],
+  notes: [note('within-gutter'), ...road.notes],
   formulas: [
-    'Q = Qs/(1 − Eo), where Qs is the flow beyond the pan',
-    'Qs = (Ku/n)·Sx^(5/3)·SL^(1/2)·(T − W)^(8/3)',
-    'Eo = 1/{1 + (Sw/Sx)/[(1 + (Sw/Sx)/(T/W − 1))^(8/3) − 1]}',
-    'd = T·Sx + W·(Sw − Sx);  A = [T²·Sx + W²·(Sw − Sx)]/2',
-    'P = d + W·√(1 + Sw²) + (T − W)·√(1 + Sx²);  R = A/P;  V = Q/A',
-    'When T ≤ W: Q = (Ku/n)·Sw^(5/3)·SL^(1/2)·T^(8/3), and T replaces W in d, A and P',
+    {
+      when: 'T > W',
+      applies: (solved) => !isInsidePan(solved),
+      lines: [
+        'Q = Qs/(1 − Eo), where Qs is the flow beyond the pan',
+        'Qs = (Ku/n)·Sx^(5/3)·SL^(1/2)·(T − W)^(8/3)',
+        'Eo = 1/{1 + (Sw/Sx)/[(1 + (Sw/Sx)/(T/W − 1))^(8/3) − 1]}',
+        'd = T·Sx + W·(Sw − Sx);  A = [T²·Sx + W²·(Sw − Sx)]/2',
+        'P = d + W·√(1 + Sw²) + (T − W)·√(1 + Sx²)',
+      ],
+    },
+    {
+      when: 'T ≤ W',
+      applies: isInsidePan,
+      lines: ['Q = (Ku/n)·Sw^(5/3)·SL^(1/2)·T^(8/3)', 'd = T·Sw;  A = T·d/2;  P = d + T·√(1 + Sw²);  Eo = 1'],
+    },
+    'R = A/P;  V = Q/A',
   ],
   references: [hec22('composite gutter, eqs. 5.6 to 5.8')],
   sketch: { spread: 3, crossSlope: 0.18, gutterWidth: 0.9, gutterSlope: 0.6 },

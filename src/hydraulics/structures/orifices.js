@@ -1,122 +1,123 @@
-import { fromFormula, power } from '../inversion.js';
-import { lowOrificeHead } from '../notes.js';
-import { outputsNamed, SECTION_OUTPUTS, withFlow } from '../outputs.js';
+import { area, length } from '../quantities/variables.js';
+import { box } from '../sections/box.js';
 import { circle } from '../sections/conduit.js';
-import { trapezoid } from '../sections/trapezoid.js';
-import { area, dischargeCoefficient, flow, length } from '../variables.js';
+import { byForwardFormula, byPowerLaw } from '../solving/inversion.js';
+import {
+  openingChoice,
+  openingOutputs,
+  ORIFICE_FORMULA,
+  orificeFlow,
+  orificeVariables,
+  SLOW_APPROACH,
+} from './openings.js';
 import { hec22, waterMeasurementManual } from './references.js';
 
-const head = length(
-  'head',
-  'Head to centre',
-  'H',
-  'From the water surface down to the centre of the opening. With a submerged outlet, it is the difference between the two water levels.',
-  { shortLabel: 'Head' },
-);
-
-const orifice = ({ sizes, openingOf, geometry, outputKeys }) => ({
-  variables: [flow, ...sizes, head, dischargeCoefficient(0.6)],
-  rules: [],
-  // HEC-22 eq. 10.23.
-  flow: (values, { gravity }) =>
-    values.coefficient * openingOf(values).area * Math.sqrt(2 * gravity * values.head),
-  outputs: outputsNamed(outputKeys, {
-    area: { help: 'The area of the opening.' },
-    wettedPerimeter: { help: 'The length around the opening.' },
-    topWidth: { help: 'The width of the opening.' },
-    velocity: { help: 'The mean velocity over the whole opening, Q/A. The contracted jet is faster.' },
-  }),
-  measure: (values) => withFlow(openingOf(values), values.flow),
-  formulas: ['Q = Cd·A·√(2·g·H)', ...geometry],
+const orifice = {
   constants: ['gravity'],
-  assumptions: [
-    'Steady flow through an opening that runs full, with a slow approach.',
-    'Tailwater counts only through the head that you enter.',
-  ],
   references: [hec22('orifice, eq. 10.23'), waterMeasurementManual('orifices, chapter 9')],
-});
+};
 
-const openingOutline = ({ bed }, height, values, dimensions) => ({
-  bed,
-  height,
-  depth: height,
-  isClosed: true,
-  poolLevel: height / 2 + values.head,
-  dimensions: { left: ['head', height / 2, height / 2 + values.head], ...dimensions },
-});
-
-const WALL_ICON = 'M3 4h26v24H3z';
-const POOL_ICON = 'M3 9h26v19H3z';
+const iconOf = (opening) => ({ wall: `M3 4h26v24H3z${opening}`, water: `M3 9h26v19H3z${opening}` });
 
 export const orificeRect = {
-  ...orifice({
-    sizes: [
-      length('height', 'Height', 'h', 'The height of the opening.'),
-      length('width', 'Width', 'b', 'The width of the opening.'),
-    ],
-    openingOf: ({ width, height }) => ({
-      area: width * height,
-      wettedPerimeter: 2 * (width + height),
-      topWidth: width,
-    }),
-    geometry: ['A = b·h;  P = 2·(b + h);  T = b', 'R = A/P;  V = Q/A'],
-    outputKeys: SECTION_OUTPUTS,
-  }),
+  ...orifice,
   type: 'orificeRect',
   name: 'Rectangular orifice',
   subtype: 'Rectangular',
-  unknowns: { flow: fromFormula, height: power(1), head: power(1 / 2) },
-  notes: [lowOrificeHead('height')],
+  choice: openingChoice({
+    sizes: [
+      length('height', 'Height', 'h', 'The height of the opening, or the other side of a horizontal one.', {
+        usual: [0.02, 1.1],
+      }),
+      length('width', 'Width', 'b', 'The width of the opening.', { usual: [0.05, 3.1] }),
+    ],
+    sizeKey: 'height',
+    planKey: 'width',
+    sizePower: 1,
+    // Once its top is above the water, a taller opening passes no more.
+    sizeAtDepth: (depth) => ({ highest: depth, limitKey: 'depth' }),
+    sectionOf: ({ width, height }) => box(width, height),
+    wholeOf: ({ width, height }) => Object.assign(box(width, height).at(height), { topWidth: width }),
+    centroidDepth: (wetted, depth) => depth / 2,
+    formulas: {
+      whole: 'A = b·h;  P = 2·(b + h);  T = b',
+      wetted: ['Hc = d/2;  A = b·d;  P = b + 2·d;  T = b'],
+    },
+  }),
+  remedies: ['width'],
   sketch: { width: 0.9, height: 0.5, head: 0.9 },
-  outline: (values) =>
-    openingOutline(trapezoid(values.width, 0, 0), values.height, values, {
-      right: ['height', 0, values.height],
-      bottom: ['width', 0, values.width],
-    }),
-  icon: { wall: `${WALL_ICON}M10 15h12v8H10z`, water: `${POOL_ICON}M10 15h12v8H10z` },
+  icon: iconOf('M10 15h12v8H10z'),
 };
 
-const ROUND_ICON = 'M11 19a5 5 0 1 0 10 0a5 5 0 1 0-10 0';
+/** In a sliver at the invert the two terms cancel, and its series takes over. */
+function segmentCentroidDepth(wetted, depth, diameter) {
+  const fill = depth / diameter;
+  if (fill < 2e-4) return depth * (2 / 5 + (6 / 175) * fill);
+  return depth - diameter / 2 + (wetted.topWidth * wetted.topWidth * wetted.topWidth) / (12 * wetted.area);
+}
 
 export const orificeCircular = {
-  ...orifice({
-    sizes: [length('diameter', 'Diameter', 'D', 'The diameter of the opening.')],
-    openingOf: ({ diameter }) => circle(diameter).at(diameter),
-    geometry: ['A = π·D²/4;  P = π·D', 'R = A/P;  V = Q/A'],
-    outputKeys: SECTION_OUTPUTS.filter((key) => key !== 'topWidth'),
-  }),
+  ...orifice,
   type: 'orificeCircular',
   name: 'Circular orifice',
   subtype: 'Circular',
-  unknowns: { flow: fromFormula, diameter: power(2), head: power(1 / 2) },
-  notes: [lowOrificeHead('diameter')],
+  choice: openingChoice({
+    sizes: [length('diameter', 'Diameter', 'D', 'The diameter of the opening.', { usual: [0.02, 1.1] })],
+    sizeKey: 'diameter',
+    planKey: 'diameter',
+    sizePower: 2,
+    sizeAtDepth: () => ({}),
+    sectionOf: ({ diameter }) => circle(diameter),
+    wholeOf: ({ diameter }) => Object.assign(circle(diameter).at(diameter), { topWidth: NaN }),
+    centroidDepth: segmentCentroidDepth,
+    formulas: {
+      whole: 'A = π·D²/4;  P = π·D',
+      wetted: [
+        'θ = 2·acos(1 − 2·d/D), in radians;  Hc = H + T³/(12·A)',
+        'A = D²·(θ − sin θ)/8;  P = D·θ/2;  T = D·sin(θ/2)',
+      ],
+    },
+  }),
   sketch: { diameter: 0.6, head: 0.9 },
-  outline: (values) =>
-    openingOutline(circle(values.diameter), values.diameter, values, {
-      right: ['diameter', 0, values.diameter],
-    }),
-  icon: { wall: WALL_ICON + ROUND_ICON, water: POOL_ICON + ROUND_ICON },
+  icon: iconOf('M11 19a5 5 0 1 0 10 0a5 5 0 1 0-10 0'),
 };
 
-const IRREGULAR_ICON = 'M9 20l4-6l8 1l2 6l-7 3z';
-
 export const orificeGeneric = {
-  ...orifice({
-    sizes: [area('area', 'Area', 'A', 'The clear area of the opening, whatever its shape.')],
-    openingOf: (values) => ({ area: values.area }),
-    geometry: ['V = Q/A'],
-    outputKeys: ['velocity', 'area'],
-  }),
+  ...orifice,
   type: 'orificeGeneric',
   name: 'Generic orifice',
   subtype: 'Generic',
+  qualifier: 'Running full',
   isNominal: true,
-  unknowns: { flow: fromFormula, area: power(1), head: power(1 / 2) },
-  notes: [],
+  variables: orificeVariables(
+    [area('area', 'Area', 'A', 'The clear area of the opening, whatever its shape.', { usual: [3e-4, 1.5] })],
+    'Head to centre',
+    'From the water surface down to the centre of the opening. With a submerged outlet, it is the difference between the two water levels.',
+  ),
+  flow: (values, constants) => orificeFlow(values, values.area, values.head, constants),
+  unknowns: { flow: byForwardFormula, area: byPowerLaw(1), head: byPowerLaw(1 / 2) },
+  outputs: openingOutputs(['velocity', 'area']),
+  measure: (values) => ({ area: values.area, velocity: values.flow / values.area }),
+  rating: { levelKey: 'head' },
+  formulas: [ORIFICE_FORMULA, 'V = Q/A'],
+  assumptions: [
+    'The opening runs full. Its shape is not known, so that cannot be checked: at a low head, or for a riser top, use the rectangular or circular orifice.',
+    'Tailwater counts only through the head that you enter.',
+    SLOW_APPROACH,
+  ],
   sketch: { area: 0.3, head: 0.9 },
   outline(values) {
     const side = Math.sqrt(values.area);
-    return { ...openingOutline(trapezoid(side, 0, 0), side, values), callouts: { bottomRight: 'area' } };
+    const poolLevel = side / 2 + values.head;
+    return {
+      bed: box(side, side).bed,
+      height: side,
+      depth: side,
+      isClosed: true,
+      poolLevel,
+      dimensions: { left: ['head', side / 2, poolLevel] },
+      callouts: { bottomRight: 'area' },
+    };
   },
-  icon: { wall: WALL_ICON + IRREGULAR_ICON, water: POOL_ICON + IRREGULAR_ICON },
+  icon: iconOf('M9 20l4-6l8 1l2 6l-7 3z'),
 };

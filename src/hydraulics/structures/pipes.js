@@ -1,81 +1,65 @@
-import { fromFormula, power } from '../inversion.js';
-import { manningFlow, measurePipe, twoDepths } from '../manning.js';
-import { outputsNamed } from '../outputs.js';
+import { manningFlow } from '../manning.js';
+import { note } from '../notes.js';
+import { outputsNamed } from '../quantities/outputs.js';
+import { bedSlope, flow, length, normalDepth, roughness, usually } from '../quantities/variables.js';
 import { circle, ellipse } from '../sections/conduit.js';
-import { nextStandardDiameter } from '../standardSizes.js';
-import { atMost } from '../validation.js';
-import { bedSlope, flow, length, normalDepth, percent, roughness } from '../variables.js';
+import { byForwardFormula, byPowerLaw } from '../solving/inversion.js';
+import { exceeds } from '../solving/rootFinder.js';
 import { hec22 } from './references.js';
-import {
-  MANNING_CONSTANTS,
-  manningFormulas,
-  OPEN_FLOW_OUTPUTS,
-  steepBed,
-  UNIFORM_FLOW,
-} from './uniformFlow.js';
+import { atMost } from './rules.js';
+import { CIRCULAR_SIZES, ellipticalSizes, precastSizeOf } from './standardSizes.js';
+import { belowPeak, CLOSED_OUTPUTS, closedFlow } from './uniformFlow.js';
 
-const PIPE_OUTPUTS = [...OPEN_FLOW_OUTPUTS, 'depthRatio', 'fullFlow'];
-const TWO_DEPTHS = 'Just under full, two depths carry the same flow. A solved depth is the lower one.';
+// Nobody knows the depth in a pipe that has no size yet.
+const pipeDepth = { ...usually(normalDepth, 0.015, 2.2), optional: 'diameter' };
 
-const pipe = {
-  constants: MANNING_CONSTANTS,
-  references: [hec22('Manning’s formula, eq. 6.5; Froude number, eq. 6.4; pipes, chapter 9')],
-};
+/** `sizes` are the variables of its size, with its inside height last. */
+function pipe(sectionOf, sizes, geometry) {
+  const top = sizes[sizes.length - 1];
+  return {
+    ...closedFlow(sectionOf, geometry, top, {
+      note: note('two-depths', sectionOf),
+      assumption: 'Just under full, two depths carry the same flow. A solved depth is the lower one.',
+    }),
+    variables: [usually(flow, 5e-4, 15), pipeDepth, ...sizes, bedSlope, roughness],
+    rules: [atMost('depth', top.key)],
+    unknowns: { flow: byForwardFormula, depth: belowPeak(sectionOf, top.key) },
+    remedies: ['slope'],
+    references: [hec22('Manning’s formula, eq. 6.5; Froude number, eq. 6.4; pipes, chapter 9')],
+  };
+}
 
-// Flow falls again above its peak, so a bracket that ran to the crown would lose the roots near full.
-const belowPeak = (sectionOf) => (values) => ({ highest: sectionOf(values).peakDepth() });
+const round = pipe(
+  ({ diameter }) => circle(diameter),
+  [length('diameter', 'Diameter', 'D', 'The inside diameter of the pipe.', { usual: [0.09, 2.2] })],
+  ['θ = 2·acos(1 − 2·y/D), the wetted angle in radians', 'A = D²·(θ − sin θ)/8;  P = D·θ/2;  T = D·sin(θ/2)'],
+);
 
-const circleOf = ({ diameter }) => circle(diameter);
-const depthIn = ({ depth, depthRatio, diameter }) => depth ?? depthRatio * diameter;
+/** A pipe sized for a depth near its crown can be above its full flow, so being as large is not enough. */
+const standardDiameterFor = (pipeValues, constants, unitSystem) =>
+  CIRCULAR_SIZES[unitSystem].find(
+    ({ values: { diameter } }) =>
+      !exceeds(pipeValues.diameter, diameter) &&
+      !exceeds(pipeValues.flow, manningFlow(circle(diameter).at(diameter), pipeValues, constants)),
+  )?.values.diameter;
 
 export const circularPipe = {
-  ...pipe,
+  ...round,
   type: 'circularPipe',
   name: 'Circular pipe',
-  variables: [
-    flow,
-    { ...normalDepth, optional: 'diameter' },
-    percent(
-      'depthRatio',
-      'Percent full',
-      '',
-      'When sizing a pipe, the design depth as a percentage of the diameter. Give this or the depth; with neither, the pipe is sized flowing full.',
-      {
-        onlyFor: 'diameter',
-        optional: true,
-        default: () => 1,
-        replaces: 'depth',
-        restatedAs: 'fraction',
-        slip: 'share-as-percent',
-      },
-    ),
-    length('diameter', 'Diameter', 'D', 'The inside diameter of the pipe.'),
-    bedSlope,
-    roughness,
-  ],
-  rules: [atMost('depth', 'diameter')],
-  flow: (values, constants) => manningFlow(circleOf(values).at(depthIn(values)), values, constants),
   unknowns: {
-    flow: fromFormula,
-    depth: belowPeak(circleOf),
-    diameter: ({ depth }) => (depth === undefined ? { power: 8 / 3 } : { lowest: depth, limitKey: 'depth' }),
-    slope: power(1 / 2),
+    ...round.unknowns,
+    diameter: ({ depth, depthRatio }) =>
+      depthRatio ? { power: 8 / 3 } : { lowest: depth, limitKey: 'depth' },
+    slope: byPowerLaw(1 / 2),
   },
-  sizedBy: 'diameter',
-  outputs: outputsNamed([...PIPE_OUTPUTS, 'depth', 'standardDiameter']),
+  sizes: { key: 'diameter', heading: 'Size', listFor: (values, unitSystem) => CIRCULAR_SIZES[unitSystem] },
   measure(values, constants, { solveFor, unitSystem }) {
-    const measured = measurePipe(circleOf(values), depthIn(values), values, constants);
-    if (values.depth === undefined) measured.depth = depthIn(values);
+    const outputs = round.measure(values, constants);
     if (solveFor === 'diameter')
-      measured.standardDiameter = nextStandardDiameter(values.diameter, unitSystem);
-    return measured;
+      outputs.standardDiameter = standardDiameterFor(values, constants, unitSystem);
+    return outputs;
   },
-  notes: [twoDepths(circleOf), steepBed],
-  formulas: manningFormulas(
-    'θ = 2·acos(1 − 2·y/D), the wetted angle in radians',
-    'A = D²·(θ − sin θ)/8;  P = D·θ/2;  T = D·sin(θ/2)',
-  ),
-  assumptions: [...UNIFORM_FLOW, TWO_DEPTHS],
   sketch: { diameter: 1, depth: 0.6 },
   outline: ({ diameter, depth }) => ({
     bed: circle(diameter).bed,
@@ -87,36 +71,37 @@ export const circularPipe = {
   icon: { wall: 'M4 16a12 12 0 1 0 24 0a12 12 0 1 0-24 0', water: 'M4 16a12 12 0 0 0 24 0z' },
 };
 
-const ellipseOf = ({ span, rise }) => ellipse(span, rise);
-
-export const ellipticalPipe = {
-  ...pipe,
-  type: 'ellipticalPipe',
-  name: 'Elliptical pipe',
-  variables: [
-    flow,
-    normalDepth,
-    length('span', 'Span', 'B', 'The inside width of the pipe.'),
-    length('rise', 'Rise', 'D', 'The inside height of the pipe.'),
-    bedSlope,
-    roughness,
+const oval = pipe(
+  ({ span, rise }) => ellipse(span, rise),
+  [
+    length('span', 'Span', 'B', 'The inside width of the pipe.', { usual: [0.25, 3.3] }),
+    length('rise', 'Rise', 'D', 'The inside height of the pipe.', { usual: [0.25, 3.3] }),
   ],
-  rules: [atMost('depth', 'rise')],
-  flow: (values, constants) => manningFlow(ellipseOf(values).at(values.depth), values, constants),
-  unknowns: { flow: fromFormula, depth: belowPeak(ellipseOf), slope: power(1 / 2) },
-  outputs: outputsNamed(PIPE_OUTPUTS),
-  measure: (values, constants) => measurePipe(ellipseOf(values), values.depth, values, constants),
-  notes: [twoDepths(ellipseOf), steepBed],
-  formulas: manningFormulas(
+  [
     'φ = acos(1 − 2·y/D), in radians;  T = B·sin φ',
     'A = (B·D/2)·∫ sin²t dt;  P = ∫ √(B²·cos²t + D²·sin²t) dt',
     't runs from 0 to φ in 200 slices, by Simpson’s rule',
-  ),
-  assumptions: [
-    ...UNIFORM_FLOW,
-    TWO_DEPTHS,
-    'The section is a true ellipse. Standard precast elliptical pipe carries about 4% more.',
   ],
+);
+
+export const ellipticalPipe = {
+  ...oval,
+  type: 'ellipticalPipe',
+  name: 'Elliptical pipe',
+  unknowns: { ...oval.unknowns, slope: byPowerLaw(1 / 2) },
+  sizes: { key: 'rise', heading: 'Rise × span', listFor: ellipticalSizes },
+  outputs: outputsNamed([...CLOSED_OUTPUTS, 'precastFullFlow']),
+  measure(values, constants) {
+    const outputs = oval.measure(values, constants);
+    const precast = precastSizeOf(values);
+    if (precast) outputs.precastFullFlow = manningFlow(precast.wetted, values, constants);
+    return outputs;
+  },
+  assumptions: [
+    ...oval.assumptions,
+    'The section is a true ellipse. Precast pipe of the same nominal size carries 0 to 8% more, and its full flow is also given.',
+  ],
+  references: [...oval.references, 'Precast sizes: ASTM C507, as tabulated in EPA SWMM 5.2.'],
   sketch: { span: 1.55, rise: 1, depth: 0.6 },
   outline: ({ span, rise, depth }) => ({
     bed: ellipse(span, rise).bed,

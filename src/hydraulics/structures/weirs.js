@@ -1,55 +1,78 @@
-import { fromFormula, power } from '../inversion.js';
-import { weirRange } from '../notes.js';
-import { outputsNamed, SECTION_OUTPUTS, withFlow } from '../outputs.js';
+import { note } from '../notes.js';
+import { CONSTANTS_IN_SI } from '../quantities/constants.js';
+import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../quantities/outputs.js';
+import { FOOT } from '../quantities/units.js';
+import {
+  angle,
+  dischargeCoefficient,
+  flow,
+  length,
+  number,
+  usually,
+  weirCoefficient,
+} from '../quantities/variables.js';
 import { trapezoid } from '../sections/trapezoid.js';
-import { toSI, weirCoefficientUnit } from '../units.js';
-import { rangeProblem } from '../validation.js';
-import { angle, dischargeCoefficient, flow, length, number, weirCoefficient } from '../variables.js';
+import { byForwardFormula, byPowerLaw, bySearch } from '../solving/inversion.js';
+import { rangeProblem } from '../solving/validation.js';
 import { waterMeasurementManual } from './references.js';
 
 const CREST_EXPONENT = 1.5;
-const RECTANGULAR_COEFFICIENT = { US: 3.33, SI: 1.84 };
 const CIPOLLETTI_SIDE_SLOPE = 1 / 4;
 const DRAWN_NOTCH = 1.3;
 
-const crestFlow = (coefficient, values, exponent = CREST_EXPONENT) =>
-  coefficient * values.length * values.head ** exponent;
+const crestFlow = (coefficient, crest, head, exponent = CREST_EXPONENT) =>
+  coefficient * crest * head ** exponent;
 
-const headAbove = (place) =>
+const headAbove = (datum, mostUsual) =>
   length(
     'head',
     'Head',
     'H',
-    `The height of the upstream water surface above the ${place}, read at least four heads upstream, clear of the drawdown.`,
+    `The height of the upstream water surface above the ${datum}, read at least four heads upstream, clear of the drawdown.`,
+    { usual: [0.015, mostUsual] },
   );
 
 const crestVariables = [
-  flow,
+  usually(flow, 3e-4, 30),
   length('length', 'Crest length', 'L', 'The length of the crest, across the flow.', {
     shortLabel: 'Length',
+    usual: [0.14, 100],
   }),
-  headAbove('crest'),
+  headAbove('crest', 1.6),
 ];
+
+// Manuals print a level crest's coefficient in US units, in SI, or as a Cd with no unit.
+const crestCoefficientSlips = {
+  usual: [1.25, 2.3],
+  mistakenFor: (typed, { exponent: power = CREST_EXPONENT }) =>
+    power === CREST_EXPONENT
+      ? [
+          { value: typed * Math.sqrt(FOOT), reason: 'looks like a US value' },
+          { value: typed, reason: 'looks like an SI value' },
+          { value: typed * (2 / 3) * Math.sqrt(2 * CONSTANTS_IN_SI.US.gravity), reason: 'looks like a Cd' },
+        ]
+      : [],
+};
 
 const FREE_FALL = 'Steady flow that falls free of the crest: no tailwater over it, and a slow approach.';
 const SHARP_CREST = 'A sharp, thin-plate crest with air under the falling sheet.';
 
-const weir = (notchOf) => ({
-  rules: [],
-  unknowns: { flow: fromFormula, length: power(1), head: power(CREST_EXPONENT) },
+/** `contractions` counts the ends of the notch that the plate stands beside. */
+const weir = (notchOf, contractions = 2) => ({
+  unknowns: { flow: byForwardFormula, length: byPowerLaw(1), head: byPowerLaw(CREST_EXPONENT) },
   outputs: outputsNamed(SECTION_OUTPUTS, {
     area: { help: 'The area of the notch up to the head.' },
     velocity: { help: 'The mean velocity over that area, Q/A.' },
   }),
-  measure: (values) => withFlow(notchOf(values).at(values.head), values.flow),
-  notes: [weirRange('low-head', 'short-crest')],
-  constants: [],
+  measure: (values) => measureSection(notchOf(values).at(values.head), values.flow),
+  notes: [note('weir-range', ['low-head', 'short-crest'])],
+  rating: { levelKey: 'head' },
   sketch: { length: 1.8, head: 0.6 },
   outline: (values) => ({
     bed: notchOf(values).bed,
     height: values.head * DRAWN_NOTCH,
     depth: values.head,
-    isPlate: true,
+    contractions,
     dimensions: { left: ['head', 0, values.head], top: values.length && ['length', 0, values.length] },
     callouts: { topRight: values.angle && 'angle' },
   }),
@@ -57,12 +80,63 @@ const weir = (notchOf) => ({
 
 const rectangle = (values) => trapezoid(values.length, 0, 0);
 
+const RECTANGLE = ['A = L·H;  P = L + 2·H;  T = L', 'R = A/P;  V = Q/A'];
+
+const suppressed = {
+  ...weir(rectangle, 0),
+  label: 'None',
+  qualifier: 'Full width (suppressed)',
+  flow: (values) => crestFlow(values.coefficient, values.length, values.head),
+  formulas: ['Q = Cw·L·H^1.5', ...RECTANGLE],
+  assumptions: ['The weir spans the channel, with no end contractions.', SHARP_CREST, FREE_FALL],
+};
+
+/** Francis's formula. Left alone its flow would fall again at high heads, so half the crest always counts. */
+function contracted(count, label, qualifier) {
+  const lostLength = ({ head }) => 0.1 * count * head;
+  const isAtHalf = ({ values }) => lostLength(values) > values.length / 2;
+  return {
+    ...weir(rectangle, count),
+    label,
+    qualifier,
+    flow: (values) =>
+      crestFlow(
+        values.coefficient,
+        Math.max(values.length - lostLength(values), values.length / 2),
+        values.head,
+      ),
+    unknowns: { flow: byForwardFormula, length: bySearch, head: bySearch },
+    formulas: [
+      {
+        when: '0.1·N·H ≤ L/2',
+        applies: (solved) => !isAtHalf(solved),
+        lines: [`Q = Cw·(L − 0.1·N·H)·H^1.5, with N = ${count}`],
+      },
+      { when: '0.1·N·H > L/2', applies: isAtHalf, lines: [`Q = Cw·(L/2)·H^1.5, with N = ${count}`] },
+      ...RECTANGLE,
+    ],
+    assumptions: [
+      'Each contracted end is at least two heads from the channel’s side.',
+      SHARP_CREST,
+      FREE_FALL,
+    ],
+  };
+}
+
 export const weirRect = {
-  ...weir(rectangle),
   type: 'weirRect',
   name: 'Rectangular weir',
   subtype: 'Rectangular',
-  qualifier: 'Full width (suppressed)',
+  choice: {
+    key: 'contractions',
+    label: 'End contractions',
+    help: 'How many ends of the crest stop short of the channel’s side: none for a full-width weir, two for a notch in a plate.',
+    options: {
+      none: suppressed,
+      one: contracted(1, 'One', 'One end contraction'),
+      two: contracted(2, 'Two', 'Two end contractions'),
+    },
+  },
   variables: [
     ...crestVariables,
     weirCoefficient(
@@ -71,19 +145,12 @@ export const weirRect = {
       'Cw',
       'The weir coefficient, which has units and converts with them. Left empty, it is 3.33 in US units and 1.84 in SI.',
       {
+        ...crestCoefficientSlips,
         optional: true,
-        default: (system) =>
-          toSI(RECTANGULAR_COEFFICIENT[system], weirCoefficientUnit(CREST_EXPONENT, system)),
+        default: (constants) => constants.weir,
         exponentOf: () => CREST_EXPONENT,
       },
     ),
-  ],
-  flow: (values) => crestFlow(values.coefficient, values),
-  formulas: ['Q = Cw·L·H^1.5', 'A = L·H;  P = L + 2·H;  T = L', 'R = A/P;  V = Q/A'],
-  assumptions: [
-    'The weir is full width (suppressed): it spans the channel, with no end contractions.',
-    SHARP_CREST,
-    FREE_FALL,
   ],
   references: [waterMeasurementManual('weirs, chapter 7')],
   icon: { wall: 'M4 5v22h24V5M4 19h24', water: 'M4 10v9h24v-9z' },
@@ -98,25 +165,25 @@ export const weirVNotch = {
   name: 'V-notch weir',
   subtype: 'V-notch',
   variables: [
-    flow,
+    usually(flow, 5e-5, 0.6),
     angle('angle', 'Notch angle', 'θ', 'The whole angle between the two sides of the notch.', {
       shortLabel: 'Angle',
       min: 20,
       includesMin: true,
       max: 120,
     }),
-    headAbove('bottom of the notch'),
+    headAbove('bottom of the notch', 0.8),
     dischargeCoefficient(0.58),
   ],
   flow: (values, { gravity }) =>
     values.coefficient * (8 / 15) * Math.sqrt(2 * gravity) * notchSlope(values) * values.head ** 2.5,
   unknowns: {
-    flow: fromFormula,
+    flow: byForwardFormula,
     // Flow goes as tan(θ/2), which is 1 at 90°.
     angle: () => ({ inverse: (target, flowAt) => (2 * Math.atan(target / flowAt(90))) / DEGREE }),
-    head: power(2.5),
+    head: byPowerLaw(2.5),
   },
-  notes: [weirRange('low-head', 'notch-angle')],
+  notes: [note('weir-range', ['low-head', 'notch-angle'])],
   formulas: [
     'Q = Cd·(8/15)·√(2·g)·tan(θ/2)·H^2.5',
     'T = 2·H·tan(θ/2);  A = T·H/2;  P = 2·H/cos(θ/2)',
@@ -139,7 +206,7 @@ export const weirCipolletti = {
   name: 'Cipolletti weir',
   subtype: 'Cipolletti',
   variables: crestVariables,
-  flow: (values, constants) => crestFlow(constants.cipolletti, values),
+  flow: (values, constants) => crestFlow(constants.cipolletti, values.length, values.head),
   formulas: ['Q = C·L·H^1.5', 'A = (L + H/4)·H;  P = L + H·√17/2;  T = L + H/2', 'R = A/P;  V = Q/A'],
   constants: ['cipolletti'],
   assumptions: [
@@ -162,7 +229,7 @@ const exponent = number(
 );
 
 export const weirGeneric = {
-  ...weir(rectangle),
+  ...weir(rectangle, 0),
   type: 'weirGeneric',
   name: 'Generic weir',
   subtype: 'Generic',
@@ -173,18 +240,19 @@ export const weirGeneric = {
       'coefficient',
       'Coefficient',
       'C',
-      'The weir coefficient for the units on screen. Its unit depends on the exponent, taken as 1.5 until you enter one.',
+      'The weir coefficient for the units on screen. Its unit depends on the exponent, taken as 1.5 until you enter one. It keeps the number that you typed, in the system that you typed it in.',
       {
+        ...crestCoefficientSlips,
         exponentOf: (values) => (rangeProblem(exponent, values.exponent) ? CREST_EXPONENT : values.exponent),
       },
     ),
     exponent,
   ],
-  flow: (values) => crestFlow(values.coefficient, values, values.exponent),
-  unknowns: { flow: fromFormula, length: power(1), head: (values) => ({ power: values.exponent }) },
+  flow: (values) => crestFlow(values.coefficient, values.length, values.head, values.exponent),
+  unknowns: { flow: byForwardFormula, length: byPowerLaw(1), head: (values) => ({ power: values.exponent }) },
   outputs: [],
   measure: () => ({}),
-  notes: [weirRange('low-head')],
+  notes: [note('weir-range', ['low-head'])],
   formulas: ['Q = C·L·H^e'],
   assumptions: ['The shape of the opening is not known, so no area or velocity is given.', FREE_FALL],
   references: [waterMeasurementManual('weirs, chapter 7')],

@@ -1,91 +1,125 @@
 import {
+  describeAnswer,
+  describeCapacity,
   describeConstants,
-  describeResult,
+  describeFailure,
+  describeNotes,
+  describeOutputs,
+  describeSizes,
   drawResult,
+  formulasUsed,
   fullNameOf,
-  inputsOf,
+  planOf,
+  quantityOf,
   resultReader,
-  structureOf,
+  titleOf,
   UNIT_SYSTEM_NAMES,
   withUnit,
 } from '../../hydraulics';
 import { formatDate } from '../dates';
-import { isEdited } from '../record';
+import { isEdited } from '../records/record';
+import { fileNameFor } from './fileName';
 
 // Enough for a hand check to agree with the answer to its last digit.
 const INPUT_DIGITS = 6;
-// More line breaks than this would push the report past one page.
-const MOST_NOTE_LINES = 5;
+
+export const titleFor = (calculation) => calculation.record?.name ?? planOf(calculation).structure.name;
 
 const row = ({ title, text, unit, second }) => ({ title, value: withUnit(text, unit), second });
 
+/** In the units that the formulas take, with what was typed beside it. */
 function inputRows(calculation, decimals) {
-  const { structureType, solveFor, inputs, result } = calculation;
+  const { entries, result } = calculation;
+  const { structure, inputFields } = planOf(calculation);
   const reader = resultReader(calculation, decimals, INPUT_DIGITS);
-  return inputsOf(structureOf(structureType), solveFor)
-    .filter(({ key }) => key in result.inputs)
-    .map((variable) => {
-      const reading = reader.read(variable, result.inputs[variable.key]);
-      return row(variable.key in inputs ? reading : { ...reading, title: `${reading.title} (default)` });
+  const inRowOrder = new Set(inputFields.flatMap(({ quantities }) => quantities.map(({ key }) => key)));
+
+  return [...inRowOrder]
+    .filter((key) => key in result.inputs)
+    .map((key) => {
+      const quantity = quantityOf(structure, key);
+      const reading = reader.read(quantity, result.inputs[key]);
+      const entry = Object.values(entries).find((candidate) => candidate.quantity === key);
+      if (!entry) return row({ ...reading, title: `${reading.title} (default)` });
+      const shown = reader.readEntry(quantity, entry);
+      if (shown.unit !== reading.unit) return row({ ...reading, second: withUnit(shown.text, shown.unit) });
+      return row({ ...shown, second: entry.material ?? (shown.second || reading.second) });
     });
 }
 
+function standardSizeRows(calculation, decimals) {
+  const sizes = describeSizes(calculation, decimals);
+  const chosen = sizes?.rows.find(({ isChosen }) => isChosen);
+  return chosen ? [{ ...chosen, title: sizes.heading }, ...chosen.readings].map(row) : [];
+}
+
+function solvedParts(calculation, decimals) {
+  const { remarks, ...answer } = describeAnswer(calculation, decimals);
+  return {
+    answer: { ...row(answer), second: [answer.second, ...remarks].filter(Boolean).join('  ·  ') },
+    tables: [
+      { heading: 'Standard size for this flow', rows: standardSizeRows(calculation, decimals) },
+      { heading: 'Outputs', rows: [answer, ...describeOutputs(calculation, decimals)].map(row) },
+    ],
+    drawing: drawResult(calculation, resultReader(calculation, decimals)),
+    notes: describeNotes(calculation, decimals),
+  };
+}
+
+function failedParts(calculation, decimals) {
+  const { headline, detail = '', advice, fixes } = describeFailure(calculation, decimals);
+  return {
+    answer: { title: titleOf(planOf(calculation).unknown), value: headline, second: detail, isFailure: true },
+    tables: [{ heading: 'Capacity', rows: describeCapacity(calculation, decimals).map(row) }],
+    drawing: null,
+    notes: [
+      advice ?? `Any one of these would carry the flow. ${fixes.map(({ label }) => `${label}.`).join(' ')}`,
+    ],
+  };
+}
+
 /** After a toggle the constants belong to the other system, so a hand check needs the numbers in that one too. */
-function asCalculated(calculation, decimals) {
+function asCalculated(calculation, decimals, partsOf) {
   const { unitSystem } = calculation.result;
   if (unitSystem === calculation.unitSystem) return [];
   const original = { ...calculation, unitSystem };
-  const rows = [...inputRows(original, decimals), row(describeResult(original, decimals).answer)];
+  const { answer } = partsOf(original, decimals);
+  const rows = [...inputRows(original, decimals), ...(answer.isFailure ? [] : [answer])];
   const values = rows.map(({ title, value }) => `${title} = ${value}`).join('; ');
   return [`Calculated in ${UNIT_SYSTEM_NAMES[unitSystem]} units, then converted. As calculated: ${values}.`];
 }
 
-function remarkLines(notes) {
-  const lines = notes.split(/\s*[\r\n]\s*/).filter((line) => line.trim());
-  return lines.length > MOST_NOTE_LINES ? [lines.join(' / ')] : lines;
-}
-
-/** ASCII with no path in it, since the phones' PDF library takes nothing else. */
-function fileNameFor(title) {
-  const words =
-    title
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .match(/[a-z0-9]+/gi) ?? [];
-  return [...words, 'report'].join('-');
-}
-
 /** Everything that a report says, as plain text. The preview and both PDFs lay out this one model. */
 export function buildReport(calculation, decimals, time) {
-  const { structureType, unitSystem, result, record } = calculation;
-  const structure = structureOf(structureType);
-  const { answer, basis, regime, highlights, details, notes } = describeResult(calculation, decimals);
-  const title = record?.name ?? structure.name;
+  const { unitSystem, result, record } = calculation;
+  const { structure } = planOf(calculation);
+  const partsOf = result.status === 'solved' ? solvedParts : failedParts;
+  const { answer, tables, drawing, notes } = partsOf(calculation, decimals);
+  const title = titleFor(calculation);
   const constants = describeConstants(structure, result.unitSystem).map(({ text }) => text);
   const constantsLine = `Constants used (${UNIT_SYSTEM_NAMES[result.unitSystem]}): ${constants.join(';  ')}`;
 
   return {
     title,
-    fileName: fileNameFor(title),
+    fileName: fileNameFor(title, 'report'),
     facts: [
-      `${fullNameOf(structure)}, solved for ${answer.title}`,
+      `${fullNameOf(structure)}, ${answer.isFailure ? 'no solution' : 'solved'} for ${answer.title}`,
       `${formatDate(time)}  ·  ${UNIT_SYSTEM_NAMES[unitSystem]} units`,
       ...(isEdited(calculation) ? ['The inputs have changed since this name and its notes were saved.'] : []),
     ],
-    answer: { ...row(answer), second: [answer.second, basis, regime].filter(Boolean).join('  ·  ') },
-    tables: [
-      { heading: 'Inputs', rows: inputRows(calculation, decimals) },
-      { heading: 'Outputs', rows: [answer, ...highlights, ...details].map(row) },
-    ],
-    drawing: drawResult(calculation, decimals),
+    answer,
+    tables: [{ heading: 'Inputs', rows: inputRows(calculation, decimals) }, ...tables].filter(
+      ({ rows }) => rows.length > 0,
+    ),
+    drawing,
     passages: [
-      { heading: 'Notes', lines: [...notes, ...remarkLines(record?.notes ?? '')] },
+      { heading: 'Notes', lines: [...notes, ...(record?.notes ? record.notes.split(/\r\n?|\n/) : [])] },
       {
         heading: 'Formulas',
         lines: [
-          ...structure.formulas,
+          ...formulasUsed(calculation),
           ...(constants.length > 0 ? [constantsLine] : []),
-          ...asCalculated(calculation, decimals),
+          ...asCalculated(calculation, decimals, partsOf),
         ],
       },
       { heading: 'Assumptions', lines: [structure.assumptions.join(' ')] },

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { shape, space } from '../../styles/tokens';
+import { Touchable } from '../touch/Touchable';
+import { Text } from './Text';
+import { themedStyles } from './themedStyles';
+
+const useStyles = themedStyles((theme) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: 1,
+    borderColor: theme.outline,
+    borderRadius: shape.radius,
+    overflow: 'hidden',
+  },
+  trackOnCover: { borderColor: theme.onCover },
+  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  plain: { backgroundColor: theme.softInk },
+  onCover: { backgroundColor: theme.onCover },
+  // The unknown wears the colour of its field.
+  result: { backgroundColor: theme.roles.result.ink },
+}));
+
+/**
+ * One choice among a few, which wrap when they must. `options` are { value, label, spoken }, and each test id is
+ * `${name}-${value}`.
+ */
+export const Segments = memo(function Segments({ name, label, options, chosen, onChoose, tone = 'plain' }) {
+  const styles = useStyles();
+  const isOnCover = tone === 'onCover';
+  const [ink, chosenInk] = isOnCover ? ['onCover', 'cover'] : ['plain', 'page'];
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, isOnCover && styles.trackOnCover]}>
+      {options.map(({ value, label: text, spoken }) => (
+        <Touchable
+          key={value}
+          testID={`${name}-${value}`}
+          group={name}
+          role="radio"
+          aria-checked={value === chosen}
+          aria-label={spoken}
+          onPress={() => onChoose(value)}
+          style={[styles.segment, value === chosen && styles[tone]]}
+        >
+          <Text variant="control" ink={value === chosen ? chosenInk : ink}>
+            {text}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Button } from '../base/Button';
+import { themedStyles } from '../base/themedStyles';
+import { KeySurface } from '../touch/KeySurface';
+
+const LONG_PRESS_MS = 500;
+
+const useStyles = themedStyles(({ size }) => ({
+  row: { flexDirection: 'row', gap: size.gap, minHeight: size.touch },
+  key: { flex: 1, paddingHorizontal: 0 },
+}));
+
+export const KeyRow = ({ children }) => <View style={useStyles().row}>{children}</View>;
+
+export const KeyGap = () => <View style={useStyles().key} />;
+
+/** A key of the pad. It reports its `name`, or `heldName` after a long press. */
+export const Key = memo(function Key({ name, heldName = name, onKey, tone = 'function', ...props }) {
+  return (
+    <Button
+      testID={`key-${name}`}
+      as={KeySurface}
+      tone={tone}
+      variant="title"
+      // A keyboard has keys of its own for these, and Tab passes them by.
+      tabIndex={-1}
+      style={useStyles().key}
+      onPress={(tap) => onKey(tap?.liftedAt - tap?.landedAt > LONG_PRESS_MS ? heldName : name)}
+      {...props}
+    />
+  );
+});

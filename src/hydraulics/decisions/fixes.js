@@ -1,0 +1,81 @@
+// Ways on from a failure, each found by asking the solver. A definition's `remedies` are the inputs that add capacity.
+import { fromSI, toSI, unitsOf } from '../quantities/units.js';
+import { variableOf } from '../quantities/variables.js';
+import { planOf } from '../solving/plan.js';
+import { exceeds } from '../solving/rootFinder.js';
+import { solve } from '../solving/solve.js';
+import { firstThat } from './firstThat.js';
+
+const solveWith = (request, changes) => solve({ ...request, inputs: { ...request.inputs, ...changes } });
+
+/** Whether the flow passes a crown, a wall top or what a part-full opening can take. */
+const overflows = ({ limitSide, bound }) => limitSide === 'most' && Boolean(bound?.limitKey);
+
+const hasRoom = (result) => !overflows(result) && !exceeds(result.outputs?.flowRatio, 1);
+
+const PER_DECADE = 900;
+
+/** The numbers of three digits in order, with 1.00 as the 0th. */
+function threeDigitNumber(index) {
+  const decade = Math.floor(index / PER_DECADE);
+  return Number(`${100 + index - decade * PER_DECADE}e${decade - 2}`);
+}
+
+function leastValueWithRoom(request, variable) {
+  const { base } = unitsOf(variable, request.unitSystem);
+  const given = request.inputs[variable.key];
+  const valueAt = (index) => toSI(threeDigitNumber(index), base);
+  const [from, to] = [given, 10 * variable.max].map(
+    (value) => PER_DECADE * Math.floor(Math.log10(fromSI(value, base))),
+  );
+  const index = firstThat(
+    (trial) => valueAt(trial) > given && hasRoom(solveWith(request, { [variable.key]: valueAt(trial) })),
+    from,
+    to,
+  );
+  return { key: variable.key, values: { [variable.key]: valueAt(index) } };
+}
+
+function leastSizeWithRoom(request, { key, listFor }) {
+  const list = listFor(request.inputs, request.unitSystem);
+  const index = firstThat((trial) => hasRoom(solveWith(request, list[trial].values)), 0, list.length - 1);
+  return { key, values: list[index].values, isStandardSize: true };
+}
+
+/** The nearest size and slope that work, each as { key, values, isStandardSize }. */
+export function fixesFor(request) {
+  if (!overflows(solve(request))) return [];
+  const { structure } = planOf(request);
+  const candidates = [
+    ...(structure.sizes ? [leastSizeWithRoom(request, structure.sizes)] : []),
+    ...structure.remedies
+      .filter((key) => key in request.inputs)
+      .map((key) => leastValueWithRoom(request, variableOf(structure, key))),
+  ];
+  return candidates.filter(({ values }) => {
+    const result = solveWith(request, values);
+    return result.status === 'solved' && hasRoom(result);
+  });
+}
+
+const NUDGES = { raise: 1.01, lower: 1 / 1.01 };
+
+const shortfallOf = ({ status, limit, demand }) =>
+  status === 'solved' ? 0 : Math.abs(Math.log(limit / demand));
+
+/** The inputs whose change brings a failure nearer to a solution, each as { quantity, way }. */
+export function leversFor(request) {
+  const shortfall = shortfallOf(solve(request));
+  const given = planOf(request).inputFields.flatMap(
+    ({ quantities }) => quantities.find(({ key }) => key in request.inputs) ?? [],
+  );
+  return given.flatMap((quantity) => {
+    const helps = (way) =>
+      exceeds(
+        shortfall,
+        shortfallOf(solveWith(request, { [quantity.key]: request.inputs[quantity.key] * NUDGES[way] })),
+      );
+    const way = Object.keys(NUDGES).find(helps);
+    return way ? { quantity, way } : [];
+  });
+}

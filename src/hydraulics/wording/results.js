@@ -1,0 +1,96 @@
+import { noteSentences } from '../notes.js';
+import { quantityOf, variableOf } from '../quantities/variables.js';
+import { planOf } from '../solving/plan.js';
+import { solvedValues } from '../solving/results.js';
+import { formatBrief } from './numbers.js';
+import { createReader, titleOf } from './readings.js';
+
+const CRITICAL_BAND = 5e-4;
+const NEAR_CRITICAL_BAND = 0.1;
+
+// A variable that was stood in for is read next after these.
+const LEADING_OUTPUTS = ['velocity', 'froude'];
+
+export const resultReader = ({ unitSystem, result }, decimals, significant) =>
+  createReader({ unitSystem, decimals, significant, values: solvedValues(result) });
+
+function regimeOf({ froude, depthRatio }) {
+  if (froude === undefined) return depthRatio === 1 ? 'Flowing full' : undefined;
+  if (Math.abs(froude - 1) < CRITICAL_BAND) return 'Critical flow';
+  const regime = froude < 1 ? 'Subcritical' : 'Supercritical';
+  return Math.abs(froude - 1) < NEAR_CRITICAL_BAND ? `${regime} flow, near critical` : `${regime} flow`;
+}
+
+const isSizing = ({ structure, solveFor }) => structure.sizes?.key === solveFor;
+
+/** Whether a pipe was sized for a depth, which may be an entry left from another unknown. */
+export const isSizedForDepth = (calculation) =>
+  isSizing(planOf(calculation)) && calculation.result?.inputs.depth !== undefined;
+
+function remarksOn(plan, { inputs, outputs }, reader) {
+  if (!isSizing(plan)) return [regimeOf(outputs)];
+  const { depth, depthRatio = 1 } = inputs;
+  if (depth !== undefined)
+    return [
+      `Sized for a depth of ${reader.inWords(variableOf(plan.structure, 'depth'), depth)}`,
+      regimeOf(outputs),
+    ];
+  return depthRatio === 1
+    ? ['Sized flowing full']
+    : [`Sized flowing ${formatBrief(depthRatio * 100)}% full`, regimeOf(outputs)];
+}
+
+/** The unknown's reading, with `remarks`: the regime, and what a pipe was sized for. */
+export function describeAnswer(calculation, decimals) {
+  const { solveFor, result } = calculation;
+  const plan = planOf(calculation);
+  const reader = resultReader(calculation, decimals);
+  return {
+    ...reader.read(plan.unknown, result.outputs[solveFor]),
+    remarks: remarksOn(plan, result, reader).filter(Boolean),
+  };
+}
+
+/** A reading of every output but the answer, the most telling first. */
+export function describeOutputs(calculation, decimals) {
+  const { solveFor, result } = calculation;
+  const { structure } = planOf(calculation);
+  const reader = resultReader(calculation, decimals);
+  const isShown = ({ key }) => key in result.outputs && key !== solveFor && !(key in result.inputs);
+
+  // Such as the depth in a full pipe, or the top width of a rectangle.
+  const repeatsRow = ({ key, dimension }) =>
+    Object.entries({ ...result.inputs, [solveFor]: result.outputs[solveFor] }).some(
+      ([rowKey, value]) =>
+        Math.abs(result.outputs[key] / value - 1) < 1e-7 &&
+        quantityOf(structure, rowKey)?.dimension === dimension,
+    );
+
+  function rank(quantity) {
+    if (LEADING_OUTPUTS.includes(quantity.key)) return 0;
+    if (repeatsRow(quantity)) return 3;
+    return variableOf(structure, quantity.key) ? 1 : 2;
+  }
+
+  return [...structure.variables, ...structure.outputs]
+    .filter(isShown)
+    .map((quantity, index) => ({ quantity, index, rank: rank(quantity) }))
+    .sort((a, b) => a.rank - b.rank || a.index - b.index)
+    .map(({ quantity }) => ({
+      ...reader.read(quantity, result.outputs[quantity.key]),
+      label: variableOf(structure, quantity.key) ? quantity.label : quantity.shortLabel,
+    }));
+}
+
+export function describeNotes(calculation, decimals) {
+  const { solveFor, result } = calculation;
+  return noteSentences(result.notes, resultReader(calculation, decimals), result.outputs[solveFor]);
+}
+
+/** The unknown and what became of it, in one line. */
+export function outcomeLine(calculation, decimals) {
+  const { solveFor, result } = calculation;
+  const { unknown } = planOf(calculation);
+  if (result?.status !== 'solved') return `${titleOf(unknown)}: ${result ? 'no solution' : 'not calculated'}`;
+  return `${titleOf(unknown)} = ${resultReader(calculation, decimals).inWords(unknown, result.outputs[solveFor])}`;
+}

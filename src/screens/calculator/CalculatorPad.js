@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { useDeviceKeys } from '../../components/device/useDeviceKeys';
+import { ActionBar, WayTo } from '../../components/pad/actions';
+import { Dock } from '../../components/pad/Dock';
+import { KeyRow } from '../../components/pad/Key';
+import { NumberPad } from '../../components/pad/NumberPad';
+import { StatusLine } from '../../components/pad/StatusLine';
+import {
+  selectFocusKey,
+  selectHasEntries,
+  selectIsPadOpen,
+  selectIsReady,
+  selectPad,
+  selectResult,
+  selectStatus,
+} from '../../store/calculator/selectors';
+import { useCalculatorEvents } from './useCalculatorEvents';
+
+const Status = (props) => <StatusLine {...useSelector(selectStatus)} {...props} />;
+
+const Keys = (props) => <NumberPad {...useSelector(selectPad)} {...props} />;
+
+export const CalculatorPad = memo(function CalculatorPad({ isOnTop, onOpen }) {
+  const { pressKey: onKey, fieldFocused, unitKeyPressed } = useCalculatorEvents();
+  const isPadOpen = useSelector(selectIsPadOpen);
+  const hasFocusedField = useSelector((state) => selectFocusKey(state) !== null);
+  const isReady = useSelector(selectIsReady);
+  const canSave = useSelector(selectHasEntries);
+  const hasResult = useSelector((state) => selectResult(state) !== null);
+  useDeviceKeys({ isActive: isOnTop, isPadOpen, hasFocusedField, onKey });
+
+  return (
+    <Dock>
+      {isPadOpen || !hasResult ? (
+        <KeyRow>
+          <Status onFocus={fieldFocused} />
+          {isPadOpen ? <WayTo name="Info" onOpen={onOpen} /> : null}
+          {isPadOpen ? <WayTo name="Save" disabled={!canSave} onOpen={onOpen} /> : null}
+          {hasResult ? <WayTo name="Report" onOpen={onOpen} /> : null}
+        </KeyRow>
+      ) : null}
+      {isPadOpen ? (
+        <Keys isReady={isReady} onKey={onKey} onUnitKey={unitKeyPressed} />
+      ) : (
+        <ActionBar canSave={canSave} canReport={hasResult} isReady={isReady} onOpen={onOpen} onKey={onKey} />
+      )}
+    </Dock>
+  );
+});

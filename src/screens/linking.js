@@ -1,0 +1,2 @@
+/** The phones take no links. */
+export const linking = undefined;

@@ -1,0 +1,83 @@
+import { deviceStorage } from './deviceStorage';
+
+const KEY_PREFIX = 'hydraulic-calculator/v1/';
+
+// Android stores a value past 2 MB and then cannot read it back.
+const MOST_BYTES = 2_000_000;
+
+export const storageError = (code, cause) => Object.assign(new Error(code, { cause }), { code });
+
+/** What a parser gives, or undefined for text that it refuses. */
+export function attempt(parse) {
+  try {
+    return parse();
+  } catch {
+    return undefined;
+  }
+}
+
+const bytesIn = (text) => new TextEncoder().encode(text).length;
+
+/**
+ * One JSON value in storage that is never lost to a fault.
+ * `salvage(json)` gives { content, isWhole }: what can be used of a parsed value, and whether that is all of it.
+ */
+export function storedDocument(name, { empty, salvage, toJson = (content) => content }) {
+  const key = KEY_PREFIX + name;
+  const backupPrefix = `${key}/backup/`;
+  let lastRead = { text: null, content: empty, isWhole: true };
+  let queue = Promise.resolve();
+
+  // One operation at a time, so that each sees what the one before it wrote.
+  function inTurn(operation) {
+    const outcome = queue.then(operation);
+    queue = outcome.catch(() => {});
+    return outcome;
+  }
+
+  async function fetchStored() {
+    const text = await deviceStorage.getItem(key);
+    if (text === null) return { text, content: empty, isWhole: true };
+    if (text !== lastRead.text) lastRead = { text, ...salvage(attempt(() => JSON.parse(text))) };
+    return lastRead;
+  }
+
+  /** { content, fault }, where `fault` is null, 'damaged' or 'read-failed'. It writes nothing. */
+  const read = () =>
+    inTurn(fetchStored).then(
+      ({ content, isWhole }) => ({ content, fault: isWhole ? null : 'damaged' }),
+      () => ({ content: empty, fault: 'read-failed' }),
+    );
+
+  /** Applies one change to the value as it is stored now. It rejects with a `code`, leaving the value as it was. */
+  const update = (change) =>
+    inTurn(async () => {
+      const stored = await fetchStored().catch((error) => Promise.reject(storageError('read-failed', error)));
+      const content = change(stored.content);
+      const text = JSON.stringify(toJson(content));
+      const bytes = bytesIn(text);
+      if (bytes > MOST_BYTES && bytes > bytesIn(stored.text ?? '')) throw storageError('too-large');
+      try {
+        if (!stored.isWhole) await deviceStorage.setItem(backupPrefix + Date.now(), stored.text);
+        await deviceStorage.setItem(key, text);
+      } catch (error) {
+        throw storageError('write-failed', error);
+      }
+      lastRead = { text, content, isWhole: true };
+      return content;
+    });
+
+  const backupKeys = async () =>
+    (await deviceStorage.getAllKeys()).filter((candidate) => candidate.startsWith(backupPrefix)).sort();
+
+  /** The text of each backup that `isWanted`, oldest first, and then the value's own if it is damaged. */
+  async function damagedTexts(isWanted) {
+    const { text, isWhole } = await inTurn(fetchStored);
+    const backups = await Promise.all(
+      (await backupKeys()).filter(isWanted).map((backup) => deviceStorage.getItem(backup)),
+    );
+    return isWhole ? backups : [...backups, text];
+  }
+
+  return { read, update, backupKeys, damagedTexts };
+}

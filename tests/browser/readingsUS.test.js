@@ -1,0 +1,3 @@
+import { testEveryReading } from '../support/readingTest.js';
+
+testEveryReading('US');
