@@ -19,7 +19,7 @@ const useStyles = themedStyles((theme) => ({
     paddingRight: space.xs,
   },
   wide: { maxWidth: 2 * shape.column },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   first: { paddingLeft: space.l },
 }));
 

@@ -6,14 +6,14 @@ import { KeySurface } from '../touch/KeySurface';
 
 const LONG_PRESS_MS = 500;
 
-const useStyles = themedStyles(({ size }) => ({
+export const useKeyStyles = themedStyles(({ size }) => ({
   row: { flexDirection: 'row', gap: size.gap, minHeight: size.touch },
   key: { flex: 1, paddingHorizontal: 0 },
 }));
 
-export const KeyRow = ({ children }) => <View style={useStyles().row}>{children}</View>;
+export const KeyRow = ({ children }) => <View style={useKeyStyles().row}>{children}</View>;
 
-export const KeyGap = () => <View style={useStyles().key} />;
+export const KeyGap = () => <View style={useKeyStyles().key} />;
 
 /** A key of the pad. It reports its `name`, or `heldName` after a long press. */
 export const Key = memo(function Key({ name, heldName = name, onKey, tone = 'function', ...props }) {
@@ -25,7 +25,7 @@ export const Key = memo(function Key({ name, heldName = name, onKey, tone = 'fun
       variant="title"
       // A keyboard has keys of its own for these, and Tab passes them by.
       tabIndex={-1}
-      style={useStyles().key}
+      style={useKeyStyles().key}
       onPress={(tap) => onKey(tap?.liftedAt - tap?.landedAt > LONG_PRESS_MS ? heldName : name)}
       {...props}
     />

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Button } from '../base/Button';
-import { useLayoutStyles } from '../base/layout';
-import { KeyRow } from './Key';
+import { KeyRow, useKeyStyles } from './Key';
 
 /** The way from the Calculator to 'Info', 'Save' or 'Report'. */
 export const WayTo = memo(function WayTo({ name, onOpen, ...props }) {
@@ -19,8 +18,8 @@ export const WayTo = memo(function WayTo({ name, onOpen, ...props }) {
 
 /** What stays when the pad is closed. */
 export const ActionBar = memo(function ActionBar({ canSave, canReport, isReady, onOpen, onKey }) {
-  const { fill } = useLayoutStyles();
-  const way = { tone: 'key', variant: 'strong', style: fill, onOpen };
+  const style = useKeyStyles().key;
+  const way = { tone: 'key', style, onOpen };
   return (
     <KeyRow>
       <WayTo name="Info" {...way} />
@@ -31,7 +30,7 @@ export const ActionBar = memo(function ActionBar({ canSave, canReport, isReady, 
         label="Calc"
         tone="main"
         variant="title"
-        style={fill}
+        style={style}
         disabled={!isReady}
         onPress={() => onKey('calc')}
       />

@@ -36,7 +36,7 @@ function TableRow({ cells, ...look }) {
 export function Rating({ rating, onShare }) {
   const { attempt, error } = useAttempt();
   return (
-    <>
+    <View testID="rating">
       <Heading>Rating</Heading>
       <RatingCurve {...rating} />
       <View testID="rating-table" role="table" aria-label="Rating">
@@ -56,6 +56,6 @@ export function Rating({ rating, onShare }) {
       <Padded>
         <Button testID="rating-share" label="Share the table as CSV" onPress={() => attempt(onShare)} />
       </Padded>
-    </>
+    </View>
   );
 }

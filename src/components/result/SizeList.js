@@ -11,17 +11,15 @@ const HEADINGS = ['of full flow', 'full', 'velocity'];
 const useStyles = themedStyles((theme) => ({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     paddingVertical: 2,
     paddingLeft: space.l,
     paddingRight: space.m,
     ...ruled(theme),
   },
   chosen: { backgroundColor: theme.sunken },
-  name: { flexGrow: 1, flexBasis: 112 },
-  cell: { flexGrow: 1, flexBasis: 68, textAlign: 'right' },
+  name: { flex: 1.3 },
+  cell: { flex: 1, textAlign: 'right' },
 }));
 
 function SizeRow({ id, values, text, unit, readings, isChosen, isOverfull, onChoose }) {

@@ -11,6 +11,8 @@ import { resultReader } from './results.js';
 import { readSize } from './sizes.js';
 
 const MOST_LEVERS = 3;
+// A coefficient describes the structure, and is not the designer's to change.
+const COEFFICIENTS = ['dimensionless', 'coefficient'];
 
 /** Where the unknown stands at the limiting flow. */
 function boundText(structure, { inputs, bound: { key, value, limitKey } }, reader) {
@@ -45,6 +47,7 @@ function fixLabel(structure, { key, values, isStandardSize }, reader) {
 
 function adviceFor(request) {
   const steps = leversFor(request)
+    .filter(({ quantity }) => !COEFFICIENTS.includes(quantity.dimension))
     .slice(0, MOST_LEVERS)
     .map(({ quantity, way }) => `${way} ${nameOf(quantity)}`);
   return steps.length > 0

@@ -68,7 +68,7 @@ export function describeOutputs(calculation, decimals) {
 
   function rank(quantity) {
     if (LEADING_OUTPUTS.includes(quantity.key)) return 0;
-    if (repeatsRow(quantity)) return 3;
+    if (repeatsRow(quantity) || result.outputs[quantity.key] === 0) return 3;
     return variableOf(structure, quantity.key) ? 1 : 2;
   }
 

@@ -21,15 +21,9 @@ const Drawing = memo(function Drawing({ structure, solved }) {
   return <CrossSection drawing={drawing} risesFor={solved?.calculation.result} />;
 });
 
-const BelowTheFold = memo(function BelowTheFold({ solved }) {
-  const { calculation, decimals, outputs } = solved;
+const ResultRating = memo(function ResultRating({ solved: { calculation, decimals } }) {
   const rating = buildRating(calculation, decimals);
-  return (
-    <>
-      <OutputGrid outputs={outputs.slice(outputsAboveDrawing(solved))} />
-      {rating ? <Rating rating={rating} onShare={() => shareRating(calculation, rating)} /> : null}
-    </>
-  );
+  return rating ? <Rating rating={rating} onShare={() => shareRating(calculation, rating)} /> : null;
 });
 
 export const CalculatorOutcome = memo(function CalculatorOutcome() {
@@ -48,7 +42,8 @@ export const CalculatorOutcome = memo(function CalculatorOutcome() {
       {solved?.sizes ? <SizeList sizes={solved.sizes} onChoose={events.sizeChosen} /> : null}
       {solved ? <OutputGrid outputs={solved.outputs.slice(0, outputsAboveDrawing(solved))} /> : null}
       <Drawing structure={structure} solved={settled} />
-      {settled ? <BelowTheFold solved={settled} /> : null}
+      {solved ? <OutputGrid outputs={solved.outputs.slice(outputsAboveDrawing(solved))} /> : null}
+      {settled ? <ResultRating solved={settled} /> : null}
     </>
   );
 });
