@@ -61,6 +61,8 @@ export default defineConfig(({ mode }) => ({
   server: { host: '127.0.0.1' },
   build: {
     chunkSizeWarningLimit: 1100,
+    // The navigator's header icons are never shown, and inlined they would be in the first load.
+    assetsInlineLimit: 0,
     rolldownOptions: {
       // The libraries' 'use client' lines and their probes for optional React Native exports are harmless here.
       checks: { moduleLevelDirective: false, importIsUndefined: false },

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
+import { RootView } from '../components/base/primitives';
 import { createStore } from '../store';
 import { loadDrafts } from '../store/draftsSlice';
 import { loadSaved } from '../store/savedSlice';
@@ -26,12 +26,12 @@ export function App() {
   return (
     <Provider store={store}>
       <ThemeProvider theme={theme}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.page }}>
+        <RootView style={{ flex: 1, backgroundColor: theme.page }}>
           <SafeAreaProvider>
             <StatusBar barStyle="dark-content" />
             <Navigator />
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </RootView>
       </ThemeProvider>
     </Provider>
   );

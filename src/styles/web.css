@@ -20,6 +20,22 @@ body,
   display: flex;
 }
 
+/* React Native's defaults, which any class overrides. */
+div,
+span,
+button,
+table,
+h1,
+h2 {
+  box-sizing: border-box;
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background: none;
+  text-align: start;
+}
+
 /* A quick second tap must neither select a label nor zoom the page. */
 [role='button'],
 [role='radio'] {

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shape, space } from '../../styles/tokens';
+import { View } from './primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

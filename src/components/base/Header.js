@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_TEXT_SCALE, shape, space } from '../../styles/tokens';
 import { Button } from './Button';
+import { View } from './primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

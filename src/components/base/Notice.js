@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { shape, space } from '../../styles/tokens';
 import { useAnnouncement } from '../device/announcements';
+import { View } from './primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

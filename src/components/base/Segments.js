@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { shape, space } from '../../styles/tokens';
 import { Touchable } from '../touch/Touchable';
+import { View } from './primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
 import { type } from '../../styles/tokens';
+import { UnstyledText } from './primitives';
 import { themedStyles } from './themedStyles';
 
 /** The colours that text and icons may have, by name. */
@@ -22,5 +22,5 @@ const useStyles = themedStyles((theme) => ({
 /** All of the app's text. */
 export const Text = memo(function Text({ variant = 'body', ink = 'plain', style, ...props }) {
   const styles = useStyles();
-  return <NativeText {...props} style={[styles[variant], styles[ink], style]} />;
+  return <UnstyledText {...props} style={[styles[variant], styles[ink], style]} />;
 });

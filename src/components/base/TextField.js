@@ -1,7 +1,8 @@
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { font, shape, space } from '../../styles/tokens';
 import { useAnnouncement } from '../device/announcements';
+import { View } from './primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pageStyle } from '../../styles/page';
 import { shape, space } from '../../styles/tokens';
+import { View } from './primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '../base/primitives';
 
 /** A browser speaks alerts and live regions by itself. */
 export function useAnnouncement() {}

@@ -1,8 +1,8 @@
 import { memo, useRef } from 'react';
-import { View } from 'react-native';
 import { withUnit } from '../../hydraulics';
 import { space } from '../../styles/tokens';
 import { Button } from '../base/Button';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
 import { useAnnouncement } from '../device/announcements';
@@ -21,6 +21,7 @@ const useStyles = themedStyles((theme) => ({
   selected: { backgroundColor: theme.selection },
   aside: { paddingRight: space.s },
   message: { width: '100%', paddingBottom: space.xs },
+  underPick: { position: 'relative' },
   // It takes the place of the unit, and lies over the row because a button cannot hold another.
   pick: { position: 'absolute', top: 0, right: 0, width: UNIT_WIDTH, paddingLeft: 0, paddingRight: 0 },
 }));
@@ -61,7 +62,7 @@ export const Field = memo(function Field({ name, isOnTop, onFocus, onPick, onHin
   const spoken = [title, remark, aside, withUnit(text, unit).trim(), message].filter(Boolean);
 
   return (
-    <View ref={wholeRef} collapsable={false}>
+    <View ref={wholeRef} collapsable={false} style={row.hasMaterials ? styles.underPick : undefined}>
       <InputSurface
         ref={surfaceRef}
         $role={role}

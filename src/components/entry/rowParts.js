@@ -1,8 +1,8 @@
 // What the rows of the inputs and of the answer share.
 import { memo } from 'react';
-import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { shape, space } from '../../styles/tokens';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

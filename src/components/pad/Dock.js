@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutStyles } from '../base/layout';
+import { View } from '../base/primitives';
 import { themedStyles } from '../base/themedStyles';
 
 const useStyles = themedStyles((theme) => ({

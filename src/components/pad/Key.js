@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Button } from '../base/Button';
+import { View } from '../base/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { KeySurface } from '../touch/KeySurface';
 

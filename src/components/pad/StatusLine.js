@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { CONTROL_TEXT_SCALE, space } from '../../styles/tokens';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

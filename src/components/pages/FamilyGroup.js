@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { variableOf } from '../../hydraulics';
 import { shape, space } from '../../styles/tokens';
 import { StructureIcon } from '../base/icons';
 import { Fill, Heading } from '../base/layout';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

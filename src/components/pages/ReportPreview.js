@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
 import { space } from '../../styles/tokens';
 import { Heading, Padded } from '../base/layout';
 import { Notice } from '../base/Notice';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { CrossSection } from '../result/CrossSection';

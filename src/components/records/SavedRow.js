@@ -1,10 +1,10 @@
 import { memo, useRef } from 'react';
-import { View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { space } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { StructureIcon } from '../base/icons';
 import { Fill } from '../base/layout';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { drawingPaint } from '../../styles/drawing';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Canvas } from './Canvas';

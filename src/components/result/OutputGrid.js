@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { withUnit } from '../../hydraulics';
 import { space } from '../../styles/tokens';
+import { View } from '../base/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 
@@ -18,24 +18,26 @@ const useStyles = themedStyles((theme) => ({
   },
 }));
 
-export const OutputGrid = memo(function OutputGrid({ outputs }) {
+const Cell = memo(function Cell({ name, label, text, unit }) {
+  return (
+    <Text variant="small" ink="soft" style={useStyles().cell}>
+      {`${label}\n`}
+      <Text variant="title" testID={`value-${name}`}>
+        {text}
+      </Text>
+      {withUnit('', unit)}
+    </Text>
+  );
+});
+
+export function OutputGrid({ outputs }) {
   const styles = useStyles();
   if (outputs.length === 0) return null;
   return (
     <View style={styles.grid}>
       {outputs.map(({ key, label, text, unit }) => (
-        <View key={key} accessible style={styles.cell}>
-          <Text variant="small" ink="soft">
-            {label}
-          </Text>
-          <Text variant="unit" ink="soft">
-            <Text variant="title" testID={`value-${key}`}>
-              {text}
-            </Text>
-            {withUnit('', unit)}
-          </Text>
-        </View>
+        <Cell key={key} name={key} label={label} text={text} unit={unit} />
       ))}
     </View>
   );
-});
+}

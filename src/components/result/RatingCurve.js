@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
-import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { formatBrief } from '../../hydraulics';
+import { View } from '../base/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { Canvas } from './Canvas';
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { View } from '../base/primitives';
 import { isWithinFingertip, useOneAction } from './useOneAction';
 import { useTouchStyles } from './useTouchStyles';
 
@@ -10,10 +10,7 @@ function clickOnKey(event) {
   event.currentTarget.click();
 }
 
-/**
- * Acts on the browser's click, the last event of a touch, so that nothing is left to reach the next screen.
- * web.css dims it while pressed.
- */
+/** web.css dims it while pressed. */
 export function Touchable({ style, group, onPress, disabled, role = 'button', ...props }) {
   const styles = useTouchStyles();
   const act = useOneAction(onPress, group);
@@ -23,20 +20,32 @@ export function Touchable({ style, group, onPress, disabled, role = 'button', ..
     landing.current = { x: pageX, y: pageY, landedAt: timeStamp };
   }
 
-  function click({ detail, pageX, pageY, timeStamp }) {
-    const tap = detail > 0 && landing.current ? { ...landing.current, liftedAt: timeStamp } : undefined;
+  /** A mouse also clicks at the end of a swipe, which is no tap. */
+  function lift({ pageX, pageY }, liftedAt) {
+    const tap = landing.current;
     landing.current = null;
-    // A mouse also clicks at the end of a swipe.
-    if (!tap || isWithinFingertip(tap, { x: pageX, y: pageY })) act(tap);
+    if (tap && isWithinFingertip(tap, { x: pageX, y: pageY })) act({ ...tap, liftedAt });
   }
+
+  /** The click that would follow a touch comes a frame later, and could land on whatever the tap has brought up. */
+  function touchEnd(event) {
+    // A touch that scrolled, or that stopped a scroll, cannot be cancelled.
+    if (!event.cancelable) return;
+    event.preventDefault();
+    lift(event.changedTouches[0], event.timeStamp);
+  }
+
+  const click = (event) => (event.detail > 0 && landing.current ? lift(event, event.timeStamp) : act());
 
   return (
     <View
       role={role}
       tabIndex={disabled ? -1 : 0}
       aria-disabled={disabled}
+      onTouchEnd={disabled ? undefined : touchEnd}
       {...props}
       onPointerDown={land}
+      onPointerCancel={() => (landing.current = null)}
       onClick={disabled ? undefined : click}
       onKeyDown={role === 'button' ? undefined : clickOnKey}
       style={[styles.target, style, disabled && styles.disabled]}

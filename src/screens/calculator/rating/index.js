@@ -1,0 +1,1 @@
+export { CalculatorRating } from './CalculatorRating';
