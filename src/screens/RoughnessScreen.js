@@ -1,5 +1,5 @@
-import { useCallback, useState } from 'react';
-import { KeyboardAvoidingView, SectionList } from 'react-native';
+import { Fragment, useCallback, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Header } from '../components/base/Header';
 import { Column, Heading, Padded, Page, useLayoutStyles, useListStyle } from '../components/base/layout';
@@ -15,10 +15,7 @@ const NO_MATCH = 'No material matches. Try another word, or go back and type any
 export function RoughnessScreen({ navigation }) {
   const dispatch = useDispatch();
   const [query, setQuery] = useState('');
-  const sections = searchMaterials(query).map(({ category, materials }) => ({
-    key: category,
-    data: materials,
-  }));
+  const groups = searchMaterials(query);
 
   const pick = useCallback(
     (material) => {
@@ -47,26 +44,25 @@ export function RoughnessScreen({ navigation }) {
       </Column>
       {/* Edge to edge, Android does not resize the window for its keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={useLayoutStyles().fill}>
-        <SectionList
-          sections={sections}
-          initialNumToRender={20}
-          contentContainerStyle={useListStyle()}
-          stickySectionHeadersEnabled={false}
-          keyboardShouldPersistTaps="handled"
-          renderSectionHeader={({ section }) => <Heading>{section.key}</Heading>}
-          renderItem={({ item }) => <MaterialRow material={item} onPick={pick} />}
-          ListFooterComponent={
-            <Padded>
-              {sections.length === 0 ? (
-                <Text>{NO_MATCH}</Text>
-              ) : (
-                <Text variant="small" ink="soft">
-                  {['Sources', ...MATERIAL_SOURCES].join('\n\n')}
-                </Text>
-              )}
-            </Padded>
-          }
-        />
+        <ScrollView contentContainerStyle={useListStyle()} keyboardShouldPersistTaps="handled">
+          {groups.map(({ category, materials }) => (
+            <Fragment key={category}>
+              <Heading>{category}</Heading>
+              {materials.map((material) => (
+                <MaterialRow key={material.id} material={material} onPick={pick} />
+              ))}
+            </Fragment>
+          ))}
+          <Padded>
+            {groups.length === 0 ? (
+              <Text>{NO_MATCH}</Text>
+            ) : (
+              <Text variant="small" ink="soft">
+                {['Sources', ...MATERIAL_SOURCES].join('\n')}
+              </Text>
+            )}
+          </Padded>
+        </ScrollView>
       </KeyboardAvoidingView>
     </Page>
   );

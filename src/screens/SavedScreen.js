@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { DeleteDialog } from '../components/records/DeleteDialog';
 import { Header } from '../components/base/Header';
@@ -15,6 +15,8 @@ import { selectHasUnsavedEdits } from '../store/draftsSlice';
 import { deleteRecord, loadSaved, selectNewestFirst, selectRecord } from '../store/savedSlice';
 import { selectDecimals } from '../store/settingsSlice';
 import { SavedFaults } from './SavedFaults';
+
+const LEAST_ROW_HEIGHT = 75;
 
 const EMPTY = (
   <Padded>
@@ -43,6 +45,7 @@ export function SavedScreen({ navigation }) {
   const isLoaded = useSelector((state) => state.saved.isLoaded);
   const fault = useSelector((state) => state.saved.fault);
   const decimals = useSelector(selectDecimals);
+  const { height } = useWindowDimensions();
   const [idToDelete, setIdToDelete] = useState(null);
   const toDelete = useSelector((state) => selectRecord(state, idToDelete));
 
@@ -69,7 +72,7 @@ export function SavedScreen({ navigation }) {
       <Header title="Saved" onBack={navigation.goBack} />
       <FlatList
         data={records}
-        initialNumToRender={6}
+        initialNumToRender={Math.ceil(height / LEAST_ROW_HEIGHT) - 1}
         windowSize={5}
         contentContainerStyle={useListStyle()}
         ListHeaderComponent={SavedFaults}
