@@ -3,7 +3,7 @@ export { counterpartOf, fromSI, toSI, UNIT_SYSTEMS, unitNamed, unitsOf } from '.
 export { quantityOf, variableOf } from './quantities/variables.js';
 export { FAMILIES, STRUCTURES, structureOf } from './structures/index.js';
 
-export { planOf } from './solving/plan.js';
+export { planOf, quantitiesGiven } from './solving/plan.js';
 export { solve } from './solving/solve.js';
 export { checkInputs } from './solving/validation.js';
 

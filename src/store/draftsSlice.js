@@ -2,23 +2,28 @@
 import { createAsyncThunk, createListenerMiddleware, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { isEdited } from '../services/records/record';
-import { readDrafts, writeDraft } from '../services/storage/draftStorage';
+import { readDrafts, withdrawDraft, writeDraft } from '../services/storage/draftStorage';
 import { selectCalculation } from './calculator/selectors';
-import { calculatorEvents as events, REOPENED } from './calculator/slice';
+import { calculatorEvents as events, recordSlot } from './calculator/slice';
 import { hasEntries } from './entry/entries';
-import { deleteRecord } from './savedSlice';
+import { deleteRecord, saveCalculation } from './savedSlice';
 
 export const loadDrafts = createAsyncThunk('drafts/load', readDrafts);
 
-/** With no draft, it removes the one of that name. */
-const keepDraft = createAsyncThunk('drafts/keep', async ({ name, draft }) => {
-  await writeDraft(name, draft);
+/** With `withdrawn`, the work that was kept has gone, and `draft` is the earlier one, if any, to go back to. */
+const keepDraft = createAsyncThunk('drafts/keep', async ({ name, draft, withdrawn }) => {
+  await (withdrawn ? withdrawDraft(name, withdrawn, draft) : writeDraft(name, draft));
 });
 
-export const draftsReducer = createSlice({
+const slice = createSlice({
   name: 'drafts',
-  initialState: { byName: {}, fault: null },
-  reducers: {},
+  // `onOffer` is the draft that the screen opened with, until it is restored or a save supersedes it.
+  initialState: { byName: {}, onOffer: undefined, fault: null },
+  reducers: {
+    draftOffered(state, { payload: draft }) {
+      state.onOffer = draft;
+    },
+  },
   extraReducers: (builder) =>
     builder
       .addCase(loadDrafts.fulfilled, (state, { payload: { content, fault } }) => ({
@@ -33,19 +38,22 @@ export const draftsReducer = createSlice({
       })
       .addCase(keepDraft.rejected, (state) => {
         state.fault = 'write-failed';
+      })
+      .addMatcher(isAnyOf(events.draftRestored, saveCalculation.fulfilled), (state) => {
+        state.onOffer = undefined;
       }),
-}).reducer;
+});
 
-const editsName = (recordId) => `record/${recordId}`;
+export const draftsReducer = slice.reducer;
 
 /** The `name` that the calculation on screen is kept under, and its `draft` if it has anything to lose. */
 function workOnScreen(state) {
   const calculation = selectCalculation(state);
   const { structureType, choices, solveFor, unitSystem, entries, record } = calculation;
-  const isRecord = state.calculator.slot === REOPENED && record;
+  const isRecord = state.calculator.slot !== structureType && record;
   const isUnsaved = isRecord ? isEdited(calculation) : hasEntries(calculation);
   return {
-    name: isRecord ? editsName(record.id) : structureType,
+    name: isRecord ? recordSlot(record.id) : state.calculator.slot,
     draft: isUnsaved ? { structureType, choices, solveFor, unitSystem, entries } : undefined,
   };
 }
@@ -56,11 +64,18 @@ export function selectRestorable(state) {
   return draft ? undefined : state.drafts.byName[name];
 }
 
-export const selectHasUnsavedEdits = (state, recordId) => Boolean(state.drafts.byName[editsName(recordId)]);
+export const selectHasUnsavedEdits = (state, recordId) => Boolean(state.drafts.byName[recordSlot(recordId)]);
 
 const isOpening = isAnyOf(events.structureOpened, events.recordOpened);
 
 export const draftKeeper = createListenerMiddleware();
+
+draftKeeper.startListening({
+  matcher: isOpening,
+  effect(action, { dispatch, getState }) {
+    dispatch(slice.actions.draftOffered(selectRestorable(getState())));
+  },
+});
 
 draftKeeper.startListening({
   predicate: (action, now, before) =>
@@ -68,7 +83,8 @@ draftKeeper.startListening({
   effect(action, { dispatch, getState, getOriginalState }) {
     const before = workOnScreen(getOriginalState());
     const now = workOnScreen(getState());
-    if (before.draft && !now.draft) dispatch(keepDraft({ name: before.name }));
+    if (before.draft && !now.draft)
+      dispatch(keepDraft({ name: before.name, withdrawn: before.draft, draft: getState().drafts.onOffer }));
     else if (!shallowEqual(before.draft, now.draft)) dispatch(keepDraft(now));
   },
 });
@@ -76,6 +92,6 @@ draftKeeper.startListening({
 draftKeeper.startListening({
   actionCreator: deleteRecord.fulfilled,
   effect({ meta: { arg: record } }, { dispatch, getState }) {
-    if (selectHasUnsavedEdits(getState(), record.id)) dispatch(keepDraft({ name: editsName(record.id) }));
+    if (selectHasUnsavedEdits(getState(), record.id)) dispatch(keepDraft({ name: recordSlot(record.id) }));
   },
 });

@@ -33,7 +33,7 @@ export const savedReducer = createSlice({
     builder.addMatcher(
       isFulfilled(loadSaved, saveCalculation, deleteRecord, recoverSaved),
       (state, { payload: { records, recoverableCount, fault } }) => ({
-        records,
+        records: fault === 'read-failed' ? state.records : records,
         recoverableCount,
         isLoaded: true,
         fault,

@@ -131,7 +131,7 @@ userTest('Delete stops, and shows the record again, if another tab has saved ove
   await saveAs(first, 'Outfall A, final');
   await second.page.bringToFront();
   await second.tap('delete-confirm');
-  await second.sees('Another tab has just saved over this record');
+  await second.sees('This record has been saved again');
   await second.sees('“Outfall A, final” will be deleted');
 });
 

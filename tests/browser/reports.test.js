@@ -7,6 +7,7 @@ import { example } from '../support/examples.js';
 import { solvedCalculation } from '../support/solving.js';
 
 const { buildReport } = (await runnerImport('./src/services/report/reportModel.js')).module;
+const { linkTo } = (await runnerImport('./src/services/records/record.js')).module;
 const { reportHtml } = (await runnerImport('./src/services/report/reportHtml.js')).module;
 
 const NAME = 'Écluse <b>Łódź</b> (1)';
@@ -50,7 +51,7 @@ for (const [calculation, phrases] of REPORTS) {
       const saved = {
         ...solvedCalculation(calculation),
         unitSystem: 'SI',
-        record: { name: NAME, notes: NOTES },
+        record: linkTo({ ...solvedCalculation(calculation), name: NAME, notes: NOTES }),
       };
       await page.goto('about:blank');
       await page.setContent(reportHtml(buildReport(saved, 3, 0)));

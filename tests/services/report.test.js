@@ -1,3 +1,4 @@
+import { linkTo } from '../../src/services/records/record';
 import { createPdf, PDF_TIMEOUT_MS } from '../../src/services/report/createPdf';
 import { reportHtml } from '../../src/services/report/reportHtml';
 import { buildReport } from '../../src/services/report/reportModel';
@@ -9,7 +10,7 @@ import { relativeError, solvedCalculation } from '../support/solving';
 const NOON = new Date(2027, 0, 6, 12).getTime();
 const pipe = solvedCalculation(example('circularPipe', 'flow'));
 const reportOf = (calculation) => buildReport(calculation, 3, NOON);
-const named = (name, notes = '') => reportOf({ ...pipe, record: { name, notes } });
+const named = (name, notes = '') => reportOf({ ...pipe, record: linkTo({ ...pipe, name, notes }) });
 const linesUnder = (report, heading) => report.passages.find((passage) => passage.heading === heading).lines;
 
 beforeEach(resetDevice);
@@ -45,6 +46,12 @@ test('a saved name is marked only over numbers that differ from the saved ones',
   expect(isMarked()).toBe(false);
   saved.at('depth').press('.5');
   expect(isMarked()).toBe(true);
+});
+
+test('Calc’s dropping an unused entry does not mark a saved name', async () => {
+  const sized = openCalculator('circularPipe', 'diameter').press('12 next .5 unit .013');
+  await sized.fill({ depth: '80 as-depthRatio calc' }).act('sizeChosen', { diameter: 0.6096 }).save('A');
+  expect(reportOf(sized.press('calc').calculation()).facts.join()).not.toContain('changed');
 });
 
 test('names and notes stay text', () => {

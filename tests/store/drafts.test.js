@@ -57,3 +57,18 @@ test('entries that cannot be stored stay on screen, and the fault is reported', 
   await launch();
   expect([pipe.row('flow').text, pipe.store.getState().drafts.fault]).toEqual(['11.311', 'write-failed']);
 });
+
+test('a draft outlasts a stray digit, a cleared record, and Clear in another tab', async () => {
+  const here = halfFullPipe();
+  const { record } = await here.save('Outfall');
+  openCalculator('circularPipe', undefined, await launch()).press('7');
+  here.act('clearPressed');
+  calculatorOf(await launch())
+    .act('recordOpened', record)
+    .act('clearPressed')
+    .press('5');
+  openCalculator('circularPipe', undefined, await launch()).press('5 <');
+  expect(restored(openCalculator('circularPipe', undefined, await launch())).shown('depth')).toEqual([
+    '7.000 ft',
+  ]);
+});

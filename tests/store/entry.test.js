@@ -141,6 +141,14 @@ describe('a row keeps its unit', () => {
     expect(full.at('depth').press('9').shown('depth')).toEqual(['9 in']);
   });
 
+  test('but Full over a velocity makes the row a depth again', () => {
+    const sewer = openCalculator('circularPipe', 'slope')
+      .press('1 next 2 as-velocity')
+      .fill({ depth: 'full' });
+    expect(sewer.row('depth').title).toBe('Normal depth y');
+    expect(sewer.fill({ flow: '2 as-velocity .5' }).shown('flow', 'depth')).toEqual(['2.000 ft/s', '0.5 ft']);
+  });
+
   test('through the toggle, as its counterpart', () => {
     const sewer = openCalculator('circularPipe', 'depth').press('600 unit 18 unit .5 unit');
     expect(sewer.units('SI').shown('flow', 'diameter', 'slope')).toEqual(['37.854 L/s', '457.2 mm', '0.5 %']);

@@ -114,8 +114,9 @@ beforeEach(resetDevice);
 test.each(STRUCTURE_TYPES)('%s: random keys, toggles, unknowns and Calc', (structureType) => {
   let solvedCount = 0;
   fc.assert(
-    fc.property(stepsFor(structureType), (steps) => {
+    fc.property(fc.constantFrom('US', 'SI'), stepsFor(structureType), (system, steps) => {
       const calculator = openCalculator(structureType)
+        .units(system)
         .fill(example(structureType, 'flow').inputs)
         .press('calc');
       for (const step of steps) {

@@ -51,6 +51,16 @@ test('a choice is an edit, and sets aside what it cannot use', () => {
   });
 });
 
+test('a head below the centre is set aside, and not offered, where the opening is not in a wall', () => {
+  const orifice = openCalculator('orificeCircular', 'head').press('.5 next 10 unit calc').solveFor('flow');
+  orifice.act('offerTaken', 'head').choose({ opening: 'submerged' });
+  expect([orifice.row('head').text, orifice.row('head').offer]).toEqual(['', undefined]);
+  expect(orifice.choose({ opening: 'wall' }).press('calc').shown('head', 'flow')).toEqual([
+    '-0.022 ft',
+    '0.500 cfs',
+  ]);
+});
+
 test('an edit returns it to draft, and focus alone does not', () => {
   const pipe = halfFullPipe().at('slope').press('next');
   expect(pipe.calculation().result.status).toBe('solved');

@@ -1,7 +1,7 @@
 /** Why a write was refused, by the storage error's code. */
 export const WRITE_FAULTS = {
   changed:
-    'Another tab has just saved over this record, so nothing was changed. Check it as it is now, above.',
+    'This record has been saved again since you last saw it, so nothing was changed. Check it as it is now, above.',
   'read-failed': 'The saved list could not be read, so nothing was written over it. Try again.',
   'too-large': 'The saved list has reached its 2 MB limit. Delete some saved calculations, then try again.',
   'write-failed':

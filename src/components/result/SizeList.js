@@ -6,8 +6,6 @@ import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';
 
-const HEADINGS = ['of full flow', 'full', 'velocity'];
-
 const useStyles = themedStyles((theme) => ({
   row: {
     flexDirection: 'row',
@@ -22,7 +20,7 @@ const useStyles = themedStyles((theme) => ({
   cell: { flex: 1, textAlign: 'right' },
 }));
 
-function SizeRow({ id, values, text, unit, readings, isChosen, isOverfull, onChoose }) {
+function SizeRow({ id, values, text, unit, readings, isChosen, isOverfull, columns, onChoose }) {
   const styles = useStyles();
   const look = { variant: isChosen ? 'control' : 'unit', ink: isOverfull ? 'invalid' : 'plain' };
   const [mark, verdict] =
@@ -31,7 +29,7 @@ function SizeRow({ id, values, text, unit, readings, isChosen, isOverfull, onCho
   const spoken = [
     withUnit(text, unit),
     verdict,
-    ...amounts.map((amount, index) => `${amount} ${HEADINGS[index]}`),
+    ...amounts.map((amount, index) => `${amount} ${columns[index]}`),
   ];
   return (
     <Touchable
@@ -50,7 +48,7 @@ function SizeRow({ id, values, text, unit, readings, isChosen, isOverfull, onCho
         )}
         {` ${unit}${mark ?? ''}`}
       </Text>
-      {HEADINGS.map((heading, index) => (
+      {columns.map((heading, index) => (
         <Text key={heading} {...look} style={styles.cell}>
           {amounts[index] ?? '–'}
         </Text>
@@ -65,14 +63,14 @@ export const SizeList = memo(function SizeList({ sizes, onChoose }) {
   return (
     <>
       <View aria-hidden style={styles.row}>
-        {[sizes.heading, ...HEADINGS].map((heading, index) => (
+        {[sizes.heading, ...sizes.columns].map((heading, index) => (
           <Text key={heading} variant="small" ink="soft" style={index ? styles.cell : styles.name}>
             {heading}
           </Text>
         ))}
       </View>
       {sizes.rows.map((row) => (
-        <SizeRow key={row.id} {...row} onChoose={onChoose} />
+        <SizeRow key={row.id} {...row} columns={sizes.columns} onChoose={onChoose} />
       ))}
     </>
   );

@@ -31,7 +31,9 @@ export function trackThumbs() {
   /** Thumbs may lift in either order, and keys must act in the order in which they were hit. */
   function actUpTo(last, liftedAt) {
     for (const finger of fingers.values()) {
-      if (!finger.hasActed) finger.key.press({ ...finger.tap, liftedAt });
+      // One that is still down may only be resting, so it is never a long press.
+      if (!finger.hasActed)
+        finger.key.press({ ...finger.tap, liftedAt: finger === last ? liftedAt : finger.tap.landedAt });
       finger.hasActed = true;
       if (finger === last) break;
     }

@@ -1,7 +1,7 @@
 // Ways on from a failure, each found by asking the solver. A definition's `remedies` are the inputs that add capacity.
 import { fromSI, toSI, unitsOf } from '../quantities/units.js';
 import { variableOf } from '../quantities/variables.js';
-import { planOf } from '../solving/plan.js';
+import { planOf, quantitiesGiven } from '../solving/plan.js';
 import { exceeds } from '../solving/rootFinder.js';
 import { solve } from '../solving/solve.js';
 import { firstThat } from './firstThat.js';
@@ -66,10 +66,7 @@ const shortfallOf = ({ status, limit, demand }) =>
 /** The inputs whose change brings a failure nearer to a solution, each as { quantity, way }. */
 export function leversFor(request) {
   const shortfall = shortfallOf(solve(request));
-  const given = planOf(request).inputFields.flatMap(
-    ({ quantities }) => quantities.find(({ key }) => key in request.inputs) ?? [],
-  );
-  return given.flatMap((quantity) => {
+  return quantitiesGiven(planOf(request), request.inputs).flatMap((quantity) => {
     const helps = (way) =>
       exceeds(
         shortfall,

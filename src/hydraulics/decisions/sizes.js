@@ -15,7 +15,7 @@ export function sizesFor(calculation) {
   if (!sizes || ![sizes.key, 'depth'].includes(solveFor) || !isComplete(calculation)) return [];
 
   const { unitSystem } = result;
-  const { flow, slope, n, standardDiameter, ...pipe } = solvedValues(result);
+  const { flow, slope, n, ...pipe } = solvedValues(result);
   const list = sizes.listFor(pipe, unitSystem);
   const outputsIn = ({ values }, unknown) =>
     solve({
@@ -26,10 +26,9 @@ export function sizesFor(calculation) {
     }).outputs;
   const flowRatioIn = (size) => flow / outputsIn(size, 'flow')?.flow;
 
-  const doesTheJob =
-    solveFor === 'depth'
-      ? (index) => !exceeds(flowRatioIn(list[index]), 1)
-      : (index) => list[index].values.diameter >= standardDiameter;
+  const solvedSize = solveFor === sizes.key ? pipe[solveFor] : 0;
+  const doesTheJob = (index) =>
+    !exceeds(solvedSize, list[index].values[sizes.key]) && !exceeds(flowRatioIn(list[index]), 1);
   const chosen = firstThat(doesTheJob, 0, list.length);
 
   return list

@@ -14,6 +14,7 @@
 //   overflow      values => a failure, when no value of that variable would do
 //   relation      the same in print
 //   keyUnit, keyWords   its key on the pad: the 'base' or 'small' unit, and the words after it
+//   fullValue     what the Full key enters
 
 export const MAX_LENGTH = 1e4;
 

@@ -43,3 +43,8 @@ export function planOf({ structureType, choices, solveFor }) {
   }
   return PLANS.get(structure)?.get(solveFor);
 }
+
+/** The quantities that have a value in `inputs`, in the order of their rows. */
+export function quantitiesGiven({ inputFields }, inputs) {
+  return inputFields.flatMap(({ quantities }) => quantities.find(({ key }) => key in inputs) ?? []);
+}

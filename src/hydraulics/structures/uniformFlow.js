@@ -58,6 +58,7 @@ const percentFull = (top) =>
       keyWords: 'full',
       fullValue: 1,
       default: () => 1,
+      defaultInWords: 'flowing full',
       usual: [0.05, 1],
       mistakenFor: (number) => [{ value: number }],
     },

@@ -5,7 +5,7 @@ import { exceeds } from '../solving/rootFinder.js';
 import { formatBrief } from './numbers.js';
 import { resultReader } from './results.js';
 
-const COLUMNS = ['flowRatio', 'depthRatio', 'velocity'];
+const COLUMNS = { flowRatio: 'of full flow', depthRatio: 'full', velocity: 'velocity' };
 
 /** A standard size as { text, unit }: 24 in, or 19 × 30 in. */
 export function readSize(values, reader) {
@@ -16,18 +16,19 @@ export function readSize(values, reader) {
   return { text, unit: small.label };
 }
 
-/** { heading, rows, remark }, or undefined where there are no sizes to list. */
+/** { heading, columns, rows, remark }, or undefined where there are no sizes to list. */
 export function describeSizes(calculation, decimals) {
   const sizes = sizesFor(calculation);
   if (sizes.length === 0) return undefined;
   const { unitSystem, result } = calculation;
   const { structure } = planOf(calculation);
   const reader = resultReader(calculation, decimals);
-  const columns = COLUMNS.map((column) => structure.outputs.find(({ key }) => key === column));
+  const columns = Object.keys(COLUMNS).map((column) => structure.outputs.find(({ key }) => key === column));
   const { heading } = structure.sizes;
 
   return {
     heading: result.unitSystem === unitSystem ? heading : `${heading} (${result.unitSystem} list)`,
+    columns: Object.values(COLUMNS),
     rows: sizes.map((size) => ({
       id: size.id,
       values: size.values,

@@ -5,27 +5,29 @@ import { fromVersion1 } from './version1';
 export const NAME_LENGTH = 60;
 export const NOTES_LENGTH = 500;
 
-const fingerprintOf = (calculation) =>
-  JSON.stringify([
-    planOf(calculation).structure.choices,
-    Object.entries(calculation.entries)
-      .map(([key, { quantity, value, text }]) => `${key} ${quantity} ${value ?? text}`)
-      .sort(),
-  ]);
+const fingerprintsOf = (calculation, keys = Object.keys(calculation.entries)) => [
+  JSON.stringify(planOf(calculation).structure.choices),
+  ...Object.entries(calculation.entries)
+    .filter(([key]) => keys.includes(key))
+    .map(([key, { quantity, value, text }]) => `${key} ${quantity} ${value ?? text}`),
+];
 
 /** What a calculation remembers of the record that it was saved as. */
 export function linkTo(record) {
   const { id, name, notes = '', createdAt, updatedAt, solveFor } = record;
-  return { id, name, notes, createdAt, updatedAt, solveFor, fingerprint: fingerprintOf(record) };
+  const inputKeys = planOf(record).inputFields.map(({ key }) => key);
+  const fingerprints = { all: fingerprintsOf(record), inUse: fingerprintsOf(record, inputKeys) };
+  return { id, name, notes, createdAt, updatedAt, solveFor, fingerprints };
 }
 
-/** Browsing the unknowns is no edit, until one of them is solved. */
+/** Browsing the unknowns is no edit until one of them is solved, and nor is Calc's dropping an unused entry. */
 export function isEdited(calculation) {
   const { record, result, solveFor } = calculation;
   if (!record) return false;
-  return (
-    record.fingerprint !== fingerprintOf(calculation) || (result !== null && solveFor !== record.solveFor)
-  );
+  const { all, inUse } = record.fingerprints;
+  const now = fingerprintsOf(calculation);
+  const isSame = now.every((print) => all.includes(print)) && inUse.every((print) => now.includes(print));
+  return !isSame || (result !== null && solveFor !== record.solveFor);
 }
 
 const enteredValues = (entries) =>

@@ -1,5 +1,5 @@
 // Format version 1 kept a field's state in several maps, and had no choices.
-import { formatNumber, fromSI, planOf, quantityOf, toSI, unitsOf } from '../../hydraulics';
+import { checkInputs, formatNumber, fromSI, planOf, quantityOf, toSI, unitsOf } from '../../hydraulics';
 
 /** A depression was kept beside the gutter slope that it gave. It is now the input, and that slope an output. */
 function withDepressionAsInput(record) {
@@ -40,5 +40,13 @@ export function fromVersion1(stored) {
   const record = withDepressionAsInput(stored);
   // Every orifice was taken to run full, which at a low head is true only of a submerged one.
   const assumedFull = record.resultNotes?.some(({ code }) => code === 'low-orifice-head');
-  return { ...record, entries: entriesOf(record), ...(assumedFull && { choices: { opening: 'submerged' } }) };
+  return {
+    ...record,
+    entries: entriesOf(record),
+    // A failure was kept without the defaults that it used.
+    ...(record.status === 'failed' && {
+      inputs: checkInputs(planOf(record), record.unitSystem, record.inputs).values,
+    }),
+    ...(assumedFull && { choices: { opening: 'submerged' } }),
+  };
 }

@@ -10,7 +10,7 @@ import {
   formulasUsed,
   fullNameOf,
   planOf,
-  quantityOf,
+  quantitiesGiven,
   resultReader,
   titleOf,
   UNIT_SYSTEM_NAMES,
@@ -30,21 +30,16 @@ const row = ({ title, text, unit, second }) => ({ title, value: withUnit(text, u
 /** In the units that the formulas take, with what was typed beside it. */
 function inputRows(calculation, decimals) {
   const { entries, result } = calculation;
-  const { structure, inputFields } = planOf(calculation);
   const reader = resultReader(calculation, decimals, INPUT_DIGITS);
-  const inRowOrder = new Set(inputFields.flatMap(({ quantities }) => quantities.map(({ key }) => key)));
-
-  return [...inRowOrder]
-    .filter((key) => key in result.inputs)
-    .map((key) => {
-      const quantity = quantityOf(structure, key);
-      const reading = reader.read(quantity, result.inputs[key]);
-      const entry = Object.values(entries).find((candidate) => candidate.quantity === key);
-      if (!entry) return row({ ...reading, title: `${reading.title} (default)` });
-      const shown = reader.readEntry(quantity, entry);
-      if (shown.unit !== reading.unit) return row({ ...reading, second: withUnit(shown.text, shown.unit) });
-      return row({ ...shown, second: entry.material ?? (shown.second || reading.second) });
-    });
+  return quantitiesGiven(planOf(calculation), result.inputs).map((quantity) => {
+    const { key } = quantity;
+    const reading = reader.read(quantity, result.inputs[key]);
+    const entry = Object.values(entries).find((candidate) => candidate.quantity === key);
+    if (!entry) return row({ ...reading, title: `${reading.title} (default)` });
+    const shown = reader.readEntry(quantity, entry);
+    if (shown.unit !== reading.unit) return row({ ...reading, second: withUnit(shown.text, shown.unit) });
+    return row({ ...shown, second: entry.material ?? (shown.second || reading.second) });
+  });
 }
 
 function standardSizeRows(calculation, decimals) {

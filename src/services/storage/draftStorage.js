@@ -1,5 +1,5 @@
 import { isDraft } from '../records/schema';
-import { storedDocument } from './storedDocument';
+import { isSameJson, storedDocument } from './storedDocument';
 
 const drafts = storedDocument('drafts', {
   empty: {},
@@ -16,3 +16,7 @@ const drafts = storedDocument('drafts', {
 export const readDrafts = drafts.read;
 
 export const writeDraft = (name, draft) => drafts.update((stored) => ({ ...stored, [name]: draft }));
+
+/** Puts the `earlier` draft back, unless another tab has kept one of its own since. */
+export const withdrawDraft = (name, withdrawn, earlier) =>
+  drafts.update((stored) => (isSameJson(stored[name], withdrawn) ? { ...stored, [name]: earlier } : stored));

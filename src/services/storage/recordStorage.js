@@ -1,6 +1,6 @@
 import { ARR, parse as parsePartial } from 'partial-json';
 import { isRecord } from '../records/schema';
-import { attempt, storageError, storedDocument } from './storedDocument';
+import { attempt, isSameJson, storageError, storedDocument } from './storedDocument';
 
 const NO_RECORDS = { records: [], unreadable: [] };
 
@@ -60,7 +60,7 @@ const changeRecords = async (change) =>
 /** Another tab may have saved over a record since the user was `shown` it, and that work must not go unseen. */
 function without(records, id, shown) {
   const stored = records.find((record) => record.id === id);
-  if (stored && JSON.stringify(stored) !== JSON.stringify(shown)) throw storageError('changed');
+  if (stored && !isSameJson(stored, shown)) throw storageError('changed');
   return records.filter((record) => record !== stored);
 }
 

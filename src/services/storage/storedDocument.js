@@ -16,6 +16,8 @@ export function attempt(parse) {
   }
 }
 
+export const isSameJson = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 const bytesIn = (text) => new TextEncoder().encode(text).length;
 
 /**

@@ -29,7 +29,7 @@ function emptyRow(calculation, field, { reader, used }, quantity) {
   if (role === 'optional') {
     const assumed = quantities.find((candidate) => candidate.default && candidate.key in used);
     if (!assumed) return { text: '', placeholder: 'optional' };
-    if (assumed !== variable) return { text: '', placeholder: 'flowing full', remark: 'optional' };
+    if (assumed !== variable) return { text: '', placeholder: assumed.defaultInWords, remark: 'optional' };
     const { text } = reader.readEntry(variable, suppliedEntry(calculation, key, used[key]));
     return { text, isDefault: true, remark: 'optional, at its default' };
   }

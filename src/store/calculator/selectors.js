@@ -90,10 +90,10 @@ export const selectPad = createSelector(
     const field = fieldOf(calculation, focusKey);
     const hasNumber = typingKey !== null && numberIn(calculation.entries[typingKey].text) !== undefined;
     return {
-      unitKeys: unitKeysFor(calculation, field).map(({ id, label, value }) => ({
+      unitKeys: unitKeysFor(calculation, field).map(({ id, label, isFull }) => ({
         id,
         label,
-        isOn: hasNumber || value !== undefined,
+        isOn: hasNumber || Boolean(isFull),
       })),
       isSigned: notationOf(calculation, field).quantity.min < 0,
     };

@@ -21,10 +21,10 @@ import {
 import { pressUnitKey, typeKey } from './typing';
 
 /** A reopened record has a slot of its own, so it never replaces what was typed for its structure. */
-export const REOPENED = 'reopened';
+export const recordSlot = (id) => `record/${id}`;
 
 const initialState = {
-  // By slot: a structure's type, or REOPENED.
+  // By slot: a structure's type, or a `recordSlot`.
   calculations: {},
   slot: null,
   isPadOpen: false,
@@ -76,7 +76,7 @@ const slice = createSlice({
 
     recordOpened(state, { payload: record }) {
       const saved = calculationFrom(record);
-      open(state, REOPENED, () => ({
+      open(state, recordSlot(record.id), () => ({
         ...newCalculation(record.structureType),
         ...saved,
         answers: answersOf(saved),
@@ -90,7 +90,7 @@ const slice = createSlice({
 
     optionChosen(state, { payload: choices }) {
       if (structureOf(onScreen(state).structureType, choices) === planOf(onScreen(state)).structure) return;
-      betweenFields(state, (calculation) => edit(state, { ...calculation, choices }));
+      betweenFields(state, (calculation) => edit(state, { ...calculation, choices, answers: {} }));
     },
 
     unitsChosen(state, { payload: unitSystem }) {

@@ -3,9 +3,9 @@ import { createReader } from '../../hydraulics';
 import {
   entryIn,
   fieldOf,
+  fullEntry,
   inputsOf,
   isFilled,
-  namesOf,
   notationOf,
   typedEntry,
   withEntry,
@@ -27,12 +27,12 @@ export function pressUnitKey(state, isWanted) {
   if (!state.focusKey) return false;
   const calculation = onScreen(state);
   const field = focusedField(state);
-  const { notation, value } = unitKeysFor(calculation, field).find(isWanted) ?? {};
+  const { notation, isFull } = unitKeysFor(calculation, field).find(isWanted) ?? {};
   const text = state.isTyping ? focusedEntry(state).text : '';
 
-  if (value) {
+  if (isFull) {
     focus(state, field.key);
-    enter(state, { ...namesOf(notation), value, readsAs: namesOf(notationOf(calculation, field)) });
+    enter(state, fullEntry(calculation, field, notation));
   } else if (notation && numberIn(text) !== undefined) {
     enter(state, namedEntry(notation, text));
   } else {
@@ -48,8 +48,6 @@ function oldText(calculation, field, decimals) {
   if (!entry) return '';
   const notation = notationOf(calculation, field);
   if (entry.value === undefined || (entry.text && entry.unit === notation.unit.name)) return entry.text;
-  // Full is one key, so one backspace removes it.
-  if (entry.readsAs) return ' ';
   const reader = createReader({ ...calculation, decimals, values: inputsOf(calculation) });
   return withoutPadding(reader.readEntry(notation.quantity, entry).text);
 }
@@ -75,7 +73,7 @@ function enterText(state, text) {
 function shortcutFor(key, text) {
   if (key === 'u') return ({ notation }) => notation.job === 'small';
   if (key === 'd') return ({ notation }) => notation.quantity.keyUnit === notation.job;
-  return key === 'f' && !text ? ({ value }) => value : undefined;
+  return key === 'f' && !text ? ({ isFull }) => isFull : undefined;
 }
 
 /** A key of `textAfterKey`, or a keyboard's shortcut. */
@@ -93,6 +91,8 @@ export function typeKey(state, key, decimals) {
   if (shortcut && pressUnitKey(state, shortcut)) return;
 
   const isErasing = key === 'backspace' || key === 'clear';
+  // Full is one key, so one backspace removes it.
+  if (isErasing && focusedEntry(state)?.readsAs) return enterText(state, '');
   const before = typed ?? (isErasing ? oldText(onScreen(state), focusedField(state), decimals) : '');
   const text = textAfterKey(before, key);
   if (text !== before) enterText(state, text);

@@ -4,6 +4,7 @@
 //   unit         the name of the unit that it was given in
 //   text         the digits typed. An entry that came from a size, a fix, an answer or a material has none.
 //   isUnitNamed  the user finished it with a unit key
+//   isSigned     it was given for a quantity that may be 0 or less
 //   readsAs      on Full: the { quantity, unit } that digits typed over it are read in
 //   material     the name of the material that it was picked from
 // A notation is how a row reads digits: { quantity, unit }, both as objects.
@@ -17,7 +18,9 @@ export const quantityIn = (field, key) => field.quantities.find((quantity) => qu
 /** The field's entry, unless this calculation cannot use it and has set it aside. */
 export function entryIn({ entries }, field) {
   const entry = entries[field.key];
-  return field.role !== 'result' && quantityIn(field, entry?.quantity) ? entry : undefined;
+  const quantity = field.role !== 'result' && quantityIn(field, entry?.quantity);
+  const hasLostItsSign = entry?.isSigned && entry.value <= 0 && quantity?.min >= 0;
+  return quantity && !hasLostItsSign ? entry : undefined;
 }
 
 /** An entry that was backspaced to nothing holds only its unit, until the field is left. */
@@ -45,7 +48,11 @@ export function notationOf(calculation, field) {
   };
 }
 
-export const namesOf = ({ quantity, unit }) => ({ quantity: quantity.key, unit: unit.name });
+export const namesOf = ({ quantity, unit }) => ({
+  quantity: quantity.key,
+  unit: unit.name,
+  ...(quantity.min < 0 && { isSigned: true }),
+});
 
 /** A keyboard may spell the unit after the digits. */
 function digitsOf(text, unit) {
@@ -66,6 +73,14 @@ export const suppliedEntry = (calculation, key, value) => ({
   ...namesOf(notationOf(calculation, fieldOf(calculation, key))),
   value,
 });
+
+/** Full leaves the row reading digits as it did, unless that was as a velocity, which is no depth. */
+export function fullEntry(calculation, field, notation) {
+  const before = notationOf(calculation, field);
+  const isDepth = [field.variable, notation.quantity].includes(before.quantity);
+  const readsAs = namesOf(isDepth ? before : notationOf({ ...calculation, entries: {} }, field));
+  return { ...namesOf(notation), value: notation.quantity.fullValue, readsAs };
+}
 
 /** The calculation with one entry replaced or, given none, removed. */
 export function withEntry(calculation, key, entry) {

@@ -4,8 +4,7 @@ import { entryIn, fieldOf, inputsOf, isFilled, namesOf, quantityIn } from './ent
 import { isAmbiguous, isReadable, numberIn, spansWithinReach, spelledUnit } from './numberText';
 import { notationsFor } from './unitKeys';
 
-export const isMissing = (calculation, field) =>
-  field.role === 'required' && !isFilled(entryIn(calculation, field));
+const isMissing = (calculation, field) => field.role === 'required' && !isFilled(entryIn(calculation, field));
 
 /** The problem with each filled field that has one, by the field's key. */
 export function problemsOf(calculation) {

@@ -33,7 +33,7 @@ function keyFor(notation) {
 
 /**
  * A field's unit keys, each { id, label, notation }: those of the quantity that it holds, and one into each other
- * quantity. Full has a `value`, and so needs no digits.
+ * quantity. The one that `isFull` needs no digits.
  */
 export function unitKeysFor(calculation, field) {
   const notations = notationsFor(calculation, field);
@@ -44,8 +44,7 @@ export function unitKeysFor(calculation, field) {
 
   return notations.flatMap((notation) => {
     const { quantity, unit, job } = notation;
-    if (quantity.fullValue)
-      return [keyFor(notation), { id: 'full', label: 'Full', notation, value: quantity.fullValue }];
+    if (quantity.fullValue) return [keyFor(notation), { id: 'full', label: 'Full', notation, isFull: true }];
     if (quantity === held || isWayIn(notation)) return keyFor(notation);
     if (quantity !== variable || job !== 'base') return [];
     const label = withUnit(unit.label, variable.shortLabel.toLowerCase());
