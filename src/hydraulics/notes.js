@@ -94,6 +94,14 @@ const NOTES = new Map(
         `At this head the rim acts as a weir, with Cw = ${reader.inWords(WEIR_COEFFICIENT, coefficient)}.`,
     },
 
+    'shallow-opening': {
+      facts: [],
+      // The head that just covers a square opening.
+      test: (subject, { area, head }) => exceeds(Math.sqrt(area) / 2, head) && {},
+      sentence: () =>
+        'At this head an opening so large runs full only if it is submerged or a low slot: otherwise use the rectangular or circular orifice.',
+    },
+
     // Only a result saved in format version 1 has this one.
     'low-orifice-head': {
       facts: [],

@@ -12,6 +12,17 @@ userTest('normal depth takes 15 taps', async (user) => {
   assert.equal(await user.page.locator('input').count(), 0);
 });
 
+userTest('a capacity at 80% full, and the least slope for 2 ft/s', async (user) => {
+  await user.tap('structure-circularPipe');
+  await user.press('80 as-depthRatio 18 unit 1 unit .013 calc');
+  // 0.9775 of its full flow of 10.504 cfs.
+  assert.equal(await user.value('flow'), '10.268');
+  await user.tap('clear-entries');
+  await user.tap('solve-for-slope');
+  await user.press('2 as-velocity full 8 unit .013 calc');
+  assert.equal(await user.value('slope'), '0.00334');
+});
+
 userTest('Next after a unit key skips no field', async (user) => {
   await user.tap('structure-orificeRect');
   await user.press('6 unit next 12 unit next 3 calc');

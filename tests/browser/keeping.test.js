@@ -30,21 +30,27 @@ userTest('two tabs lose nothing', async (first) => {
   assert.equal(await first.find('saved-row').count(), 2);
 });
 
-userTest('the Save dialog keeps its text through Escape, and names what it would overwrite', async (user) => {
-  await user.solve(HALF_FULL_PIPE);
-  await saveAs(user, 'Outfall A');
-  await user.fill({ depth: 0.5 });
-  await user.sees('Edited from Outfall A');
-  await user.tap('open-save');
-  await user.sees('Save overwrites “Outfall A” (Flow Q = 11.311 cfs)');
-  await user.find('save-name').fill('Outfall B');
-  await user.page.keyboard.press('Escape');
-  await user.tap('open-save');
-  assert.equal(await user.find('save-name').inputValue(), 'Outfall B');
-  await user.tap('save-cancel');
-  await user.tap('open-save');
-  assert.equal(await user.find('save-name').inputValue(), 'Outfall A');
-});
+userTest(
+  'the Save dialog keeps its text through Escape and Back, and names what it would overwrite',
+  async (user) => {
+    await user.solve(HALF_FULL_PIPE);
+    await saveAs(user, 'Outfall A');
+    await user.fill({ depth: 0.5 });
+    await user.sees('Edited from Outfall A');
+    await user.tap('open-save');
+    await user.sees('Save overwrites “Outfall A” (Flow Q = 11.311 cfs)');
+    await user.find('save-name').fill('Outfall B');
+    await user.page.keyboard.press('Escape');
+    await user.tap('open-save');
+    await user.page.goBack();
+    await user.find('save-name').waitFor({ state: 'detached' });
+    await user.tap('open-save');
+    assert.equal(await user.find('save-name').inputValue(), 'Outfall B');
+    await user.tap('save-cancel');
+    await user.tap('open-save');
+    assert.equal(await user.find('save-name').inputValue(), 'Outfall A');
+  },
+);
 
 userTest('a blank name and a failed write are each explained', async (user) => {
   await user.solve(HALF_FULL_PIPE);

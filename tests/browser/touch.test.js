@@ -62,9 +62,9 @@ userTest(
     const { x, y } = await user.find('key-2').boundingBox();
     await doubleTap('key-1');
     await quickTaps({ x: x - 9, y: y + 20 }, { x: x + 6, y: y + 20 });
-    // Full appears where ft/s was.
-    await doubleTap('key-as-velocity');
-    assert.deepEqual(await user.values('velocity', 'depthRatio'), ['1112.000', '']);
+    // Full appears where MGD was.
+    await doubleTap('key-mgd');
+    assert.deepEqual(await user.values('flow', 'depthRatio'), ['1112', '']);
   },
 );
 

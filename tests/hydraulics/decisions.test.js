@@ -128,6 +128,15 @@ describe('a failure', () => {
     expect(describeFailure(solved(structureType, solveFor, inputs), 3).advice).toContain(advice);
   });
 
+  test('names no input that cannot mend it alone', () => {
+    // At a slope of 100% this pipe's peak is 38.3 cfs, whatever the depth.
+    const { advice } = describeFailure(
+      solved('circularPipe', 'slope', { flow: 50, depthRatio: 1, diameter: 1, n: 0.013 }),
+      3,
+    );
+    expect(advice).toBe('To solve it, lower the flow, or raise the diameter.');
+  });
+
   test.each(VARIANTS)('$structureType $choices: none is a dead end', ({ structureType, choices, known }) => {
     fc.assert(
       fc.property(

@@ -183,6 +183,7 @@ describe('notes', () => {
     ['weirVNotch', { angle: 22, head: 1 }, ['weir-range']],
     ['weirVNotch', { angle: 110, head: 1 }, ['weir-range']],
     ['orificeCircular', { diameter: 2, head: 0.9 }, ['part-full-orifice']],
+    ['orificeGeneric', { area: 2.378, head: 0.33 }, ['shallow-opening']],
     ['orificeRect', { height: 2, width: 9, head: 1 }, []],
   ])('%s %j has %j', (structureType, inputs, expected) => {
     expect(codes(solveUS(structureType, 'flow', inputs))).toEqual(expected);

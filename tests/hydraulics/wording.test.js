@@ -76,8 +76,13 @@ describe('results in words', () => {
   const bed = { slope: 0.01, n: 0.02 };
   test.each([
     ['circularPipe', 'slope', { ...bed, flow: 900, depth: 1, diameter: 2 }, 'the slope at 100 %'],
-    ['circularPipe', 'diameter', { ...bed, flow: 1, depth: 2 }, 'the diameter at the normal depth entered'],
-    ['rectChannel', 'depth', { ...bed, flow: 500, width: 2, height: 1 }, 'at the wall height entered'],
+    [
+      'circularPipe',
+      'diameter',
+      { ...bed, flow: 1, depth: 2 },
+      'the diameter equal to the normal depth entered',
+    ],
+    ['rectChannel', 'depth', { ...bed, flow: 500, width: 2, height: 1 }, 'equal to the wall height entered'],
     [
       'trapChannel',
       'width',

@@ -94,7 +94,7 @@ test('a failure is reported with its inputs, its limit and the pipe’s capacity
 
 test('a sized pipe is reported with its standard size', () => {
   const sized = openCalculator('circularPipe', 'diameter').press('12 next .5 unit .013 calc');
-  expect(tablesOf(sized)['Standard size for this flow']).toEqual([
+  expect(tablesOf(sized)['Smallest standard size for this flow']).toEqual([
     'Size | 24 in',
     'Share of full flow | 75.0 %',
     'Percent full | 64.6 %',

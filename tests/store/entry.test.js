@@ -116,7 +116,16 @@ describe('unit keys', () => {
   });
 
   test('offer velocity to only one row', () => {
-    expect(labels(openCalculator('vChannel', 'slope').press('2 as-velocity'))).toBe('ft | in');
+    const ditch = openCalculator('vChannel', 'slope').press('2 as-velocity 3 as-velocity');
+    expect([ditch.pad().unitKeys.map(({ isOn }) => isOn), ditch.shown('depth')]).toEqual([
+      [true, true, false],
+      ['3 ft'],
+    ]);
+  });
+
+  test('into a stand-in keep their place once it holds the row', () => {
+    const orifice = openCalculator('orificeCircular').press('6 unit 3 as-depth').at('head');
+    expect(labels(orifice)).toBe('ft head | in above invert | ft above invert');
   });
 
   test('are joined by ± only where a value may be below 0', () => {

@@ -65,6 +65,9 @@ describe('a hint', () => {
     ['SI', 'weirRect', 'coefficient', '3.33', '1.84'],
     ['US', 'weirRect', 'coefficient', '1.84', '3.33'],
     ['US', 'weirRect', 'coefficient', '.62', '3.32'],
+    // 2.5 / ((8/15) × √(2 × 32.174)).
+    ['US', 'weirVNotch', 'coefficient', '2.5', '0.584'],
+    ['US', 'gutterUniform', 'crossSlope', '.2', '0.2 %'],
     ['SI', 'weirVNotch', 'head', '102', '102 mm'],
     ['US', 'orificeCircular', 'diameter', '6', '6 in'],
     ['US', 'orificeCircular', 'coefficient', '61', '0.61'],
@@ -90,6 +93,25 @@ describe('a hint', () => {
       'solved',
       'Use 24 in',
     ]);
+  });
+
+  test('goes to the odd row of two that disagree, or else to the refused one', () => {
+    const hinted = (calculator) =>
+      calculator
+        .rows()
+        .filter(({ hint }) => hint)
+        .map(({ key }) => key);
+    expect(hinted(openCalculator('gutterComposite').fill({ spread: 8, gutterWidth: '24 next' }))).toEqual([
+      'gutterWidth',
+    ]);
+    expect(hinted(halfFullPipe().fill({ depth: '6 next' }))).toEqual(['depth']);
+  });
+
+  test('is repeated by the status line after Calc', () => {
+    expect(halfFullPipe().fill({ n: '.13 calc' }).status()).toMatchObject({
+      fieldKey: 'n',
+      text: 'Manning’s n may be a slip',
+    });
   });
 
   test('does not ask about a unit that was named', () => {

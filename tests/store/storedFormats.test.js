@@ -38,7 +38,7 @@ test.each([
   [1, 'Ditch', 'cfs, ft, 4.0000 H : 1V, H : 1V, ft/ft, ', storedV1],
   [1, 'Depressed gutter', '4.000 cfs, 0.020 ft/ft, 0.015 ft/ft, 9.808 ft, 2.000 ft, 2 in, 0.016', moreV1],
   [1, 'Sized at 80%', '12.000 cfs, 80 %, 1.811 ft, 0.005 ft/ft, 0.013', moreV1],
-  [1, 'Sized full', '12.000 cfs, ft, 1.796 ft, 0.005 ft/ft, 0.013', moreV1],
+  [1, 'Sized full', '12.000 cfs, , 1.796 ft, 0.005 ft/ft, 0.013', moreV1],
   [1, 'Covered', '4.547 cfs, 0.833 ft, 3.000 ft, 0.600', moreV1],
   [2, 'Least slope', '2.000 ft/s, Full, 8 in, 0.00334 ft/ft, 0.013', storedV2],
   [2, 'Riser', '3.451 cfs, 1.740 ft, 0.330 ft, 0.600', storedV2],

@@ -9,7 +9,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
-  margin: { padding: space.l, paddingTop: theme.size.touch + space.m },
+  margin: { padding: space.l },
   sheet: {
     width: '100%',
     maxWidth: 420,

@@ -68,6 +68,6 @@ export function useDeviceKeys({ isActive, isPadOpen, hasFocusedField, onKey }) {
 /** The page's focus follows the focused field, so that a screen reader speaks it and Tab goes on from it. */
 export function useDeviceFocus(fieldRef, cause) {
   useLayoutEffect(() => {
-    if (cause) fieldRef.current.focus({ preventScroll: true });
+    if (cause) fieldRef.current.focus({ preventScroll: true, focusVisible: false });
   }, [fieldRef, cause]);
 }

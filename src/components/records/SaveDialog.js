@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '../base/Button';
 import { Dialog } from '../base/Dialog';
 import { Row } from '../base/layout';
@@ -11,9 +10,7 @@ import { useAttempt } from '../base/useAttempt';
  * `onSave({ name, notes, asNew })` gives a promise. If that fails, the dialog stays with all that was typed.
  * `overwrites` is the { name, outcome, isWorthKeeping } of the record that Save would replace.
  */
-export function SaveDialog({ initial, overwrites, limits, onSave, onClose }) {
-  const [name, setName] = useState(initial.name);
-  const [notes, setNotes] = useState(initial.notes);
+export function SaveDialog({ name, notes, overwrites, limits, onChange, onSave, onDismiss, onCancel }) {
   const { attempt, isBusy, error } = useAttempt();
   const isNamed = name.trim() !== '';
   // A new name most often means a new calculation, so replacing the old one must not be the obvious button.
@@ -23,12 +20,12 @@ export function SaveDialog({ initial, overwrites, limits, onSave, onClose }) {
   const save = (asNew) => attempt(() => onSave({ name: name.trim(), notes: notes.trim(), asNew }));
 
   return (
-    <Dialog title="Save calculation" onClose={() => onClose({ name, notes })}>
+    <Dialog title="Save calculation" onClose={onDismiss}>
       <TextField
         testID="save-name"
         label="Name"
         value={name}
-        onChangeText={setName}
+        onChangeText={(text) => onChange({ name: text, notes })}
         maxLength={limits.name}
         problem={isNamed ? undefined : `Enter a name of 1 to ${limits.name} characters.`}
         selectTextOnFocus
@@ -39,7 +36,7 @@ export function SaveDialog({ initial, overwrites, limits, onSave, onClose }) {
         testID="save-notes"
         label={`Notes (optional, up to ${limits.notes} characters)`}
         value={notes}
-        onChangeText={setNotes}
+        onChangeText={(text) => onChange({ name, notes: text })}
         maxLength={limits.notes}
         multiline
       />
@@ -52,7 +49,7 @@ export function SaveDialog({ initial, overwrites, limits, onSave, onClose }) {
         <Notice isError role="alert" headline="Could not save" detail={WRITE_FAULTS[error.code]} />
       ) : null}
       <Row>
-        <Button testID="save-cancel" label="Cancel" isWide onPress={() => onClose()} />
+        <Button testID="save-cancel" label="Cancel" isWide onPress={onCancel} />
         {overwrites ? (
           <Button
             testID="save-as-new"

@@ -16,7 +16,7 @@ const useStyles = themedStyles((theme) => ({
     ...ruled(theme),
   },
   chosen: { backgroundColor: theme.sunken },
-  name: { flex: 1.3 },
+  name: { flex: 1.15 },
   cell: { flex: 1, textAlign: 'right' },
 }));
 

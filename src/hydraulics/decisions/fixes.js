@@ -58,21 +58,19 @@ export function fixesFor(request) {
   });
 }
 
-const NUDGES = { raise: 1.01, lower: 1 / 1.01 };
+const FACTORS = [1.1, 1.5, 2, 4, 16, 256, 1e5, 1e10, 1e20];
+const WAYS = { raise: FACTORS, lower: FACTORS.map((factor) => 1 / factor) };
 
-const shortfallOf = ({ status, limit, demand }) =>
-  status === 'solved' ? 0 : Math.abs(Math.log(limit / demand));
-
-/** The inputs whose change brings a failure nearer to a solution, each as { quantity, way }. */
+/** The inputs that can each mend a failure alone, as { quantity, way }. */
 export function leversFor(request) {
-  const shortfall = shortfallOf(solve(request));
+  const { limitSide } = solve(request);
+  // A change that fails on the other side has passed through a solution.
+  const mends = (result) =>
+    result.status === 'solved' || (result.limitSide && result.limitSide !== limitSide);
   return quantitiesGiven(planOf(request), request.inputs).flatMap((quantity) => {
-    const helps = (way) =>
-      exceeds(
-        shortfall,
-        shortfallOf(solveWith(request, { [quantity.key]: request.inputs[quantity.key] * NUDGES[way] })),
-      );
-    const way = Object.keys(NUDGES).find(helps);
+    if (quantity.key === 'flow') return { quantity, way: limitSide === 'least' ? 'raise' : 'lower' };
+    const scaled = (factor) => solveWith(request, { [quantity.key]: request.inputs[quantity.key] * factor });
+    const way = Object.keys(WAYS).find((name) => WAYS[name].some((factor) => mends(scaled(factor))));
     return way ? { quantity, way } : [];
   });
 }

@@ -51,7 +51,8 @@ export const flow = ranged('flow', remote(1e6))(
 
 export const usually = (variable, low, high) => ({ ...variable, usual: [low, high] });
 
-const misplacedPoint = (number) => [0.1, 0.01, 0.001, 10].map((factor) => ({ value: number * factor }));
+export const misplacedPoint = (number) =>
+  [0.1, 0.01, 0.001, 10].map((factor) => ({ value: number * factor, reason: 'is unusual' }));
 
 export const normalDepth = length(
   'depth',
@@ -107,7 +108,7 @@ export const dischargeCoefficient = (typical) =>
     'Coefficient',
     'Cd',
     `The discharge coefficient: real flow over ideal flow, with no unit. Left empty, it is ${typical}.`,
-    { optional: true, default: () => typical, usual: [0.35, 1], mistakenFor: misplacedPoint },
+    { optional: true, default: () => typical, usual: [0.4, 1], mistakenFor: misplacedPoint },
   );
 
 const withKey = (key) => (quantity) => quantity.key === key;

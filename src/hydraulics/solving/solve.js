@@ -45,7 +45,7 @@ export function solveChecked(plan, unitSystem, inputs) {
 
   if (refusal || !Number.isFinite(values[plan.solveFor])) {
     const failure = Number.isFinite(refusal?.limit)
-      ? { errorCode: 'no-solution', ...refusal, demand: Math.min(values.flow, Number.MAX_VALUE) }
+      ? { errorCode: 'no-solution', ...refusal }
       : { errorCode: 'not-converged' };
     return { status: 'failed', unitSystem, inputs, ...failure, message: failureMessage(failure) };
   }

@@ -35,7 +35,7 @@ const roadVariables = [
     'Cross slope',
     'Sx',
     'The pavement’s fall toward the curb divided by its width. 2% is 0.02.',
-    { usual: [0.003, 0.15] },
+    { usual: [0.003, 0.12] },
   ),
   slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.', {
     usual: [0.002, 0.16],

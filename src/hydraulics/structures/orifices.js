@@ -1,3 +1,4 @@
+import { note } from '../notes.js';
 import { area, length } from '../quantities/variables.js';
 import { box } from '../sections/box.js';
 import { circle } from '../sections/conduit.js';
@@ -98,6 +99,7 @@ export const orificeGeneric = {
   unknowns: { flow: byForwardFormula, area: byPowerLaw(1), head: byPowerLaw(1 / 2) },
   outputs: openingOutputs(['velocity', 'area']),
   measure: (values) => ({ area: values.area, velocity: values.flow / values.area }),
+  notes: [note('shallow-opening')],
   rating: { levelKey: 'head' },
   formulas: [ORIFICE_FORMULA, 'V = Q/A'],
   assumptions: [

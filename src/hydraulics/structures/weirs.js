@@ -7,6 +7,7 @@ import {
   dischargeCoefficient,
   flow,
   length,
+  misplacedPoint,
   number,
   usually,
   weirCoefficient,
@@ -159,6 +160,15 @@ export const weirRect = {
 const DEGREE = Math.PI / 180;
 const notchSlope = (values) => Math.tan((values.angle * DEGREE) / 2);
 
+// Tables print a right-angled notch as Q = 2.5·H^2.5 in feet, or 1.38·H^2.5 in metres.
+const notchCoefficientSlips = (typed) => [
+  ...[typed * Math.sqrt(FOOT), typed].map((whole) => ({
+    value: whole / weirVNotch.flow({ coefficient: 1, angle: 90, head: 1 }, CONSTANTS_IN_SI.US),
+    reason: 'looks like the C of Q = C·H^2.5',
+  })),
+  ...misplacedPoint(typed),
+];
+
 export const weirVNotch = {
   ...weir((values) => trapezoid(0, notchSlope(values), notchSlope(values))),
   type: 'weirVNotch',
@@ -173,7 +183,7 @@ export const weirVNotch = {
       max: 120,
     }),
     headAbove('bottom of the notch', 0.8),
-    dischargeCoefficient(0.58),
+    { ...dischargeCoefficient(0.58), mistakenFor: notchCoefficientSlips },
   ],
   flow: (values, { gravity }) =>
     values.coefficient * (8 / 15) * Math.sqrt(2 * gravity) * notchSlope(values) * values.head ** 2.5,

@@ -19,7 +19,7 @@ function boundText(structure, { inputs, bound: { key, value, limitKey } }, reade
   const quantity = quantityOf(structure, key);
   if (value === 0) return `with almost no ${quantity.label.toLowerCase()}`;
   if (limitKey && !exceeds(inputs[limitKey], value))
-    return `with ${nameOf(quantity)} at ${nameOf(quantityOf(structure, limitKey))} entered`;
+    return `with ${nameOf(quantity)} equal to ${nameOf(quantityOf(structure, limitKey))} entered`;
   return `with ${nameOf(quantity)} at ${reader.limit(quantity, value, 'most')}`;
 }
 

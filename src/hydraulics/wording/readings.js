@@ -8,6 +8,8 @@ import {
   formatUnpadded,
 } from './numbers.js';
 
+const RESTATED_ENTRY_DIGITS = 5;
+
 export const withUnit = (text, unit) => (unit ? `${text} ${unit}` : text);
 
 export const titleOf = ({ label, symbol }) => withUnit(label, symbol);
@@ -20,10 +22,12 @@ export function createReader({ unitSystem, decimals, values = {}, significant })
   const units = (quantity) => unitsOf(quantity, unitSystem, values);
 
   /** The value in inches, millimetres, gpm or percent, where anyone would say it that way. */
-  function secondReading(quantity, value, format = formatBrief) {
+  function secondReading(quantity, value, digits) {
     const { small } = units(quantity);
     const number = small && fromSI(value, small);
-    return number && Math.abs(number) <= small.readUpTo ? withUnit(format(number), small.label) : '';
+    return number && Math.abs(number) <= small.readUpTo
+      ? withUnit(formatBrief(number, digits), small.label)
+      : '';
   }
 
   /** { key, title, text, unit, second }, where `text` is the number alone. */
@@ -46,13 +50,20 @@ export function createReader({ unitSystem, decimals, values = {}, significant })
   function readEntry(quantity, { value, unit: unitName, text }) {
     const unit = counterpartOf(quantity, unitName, unitSystem, values);
     const typed = unit.size === unitNamed(quantity, unitName, values)?.size ? text : undefined;
-    const unpadded = (number) => formatUnpadded(number, decimals);
     const inBaseUnit = read(quantity, value, typed && countDigits(typed));
     if (unit.name !== units(quantity).base.name || quantity.dimension === 'share')
-      return { ...inBaseUnit, text: typed ?? unpadded(fromSI(value, unit)), unit: unit.label, second: '' };
+      return {
+        ...inBaseUnit,
+        text: typed ?? formatUnpadded(fromSI(value, unit), decimals),
+        unit: unit.label,
+        second: '',
+      };
     // A slope is the one number that is as often meant in its other unit.
     const isWorthRestating = text === undefined || quantity.dimension === 'slope';
-    return { ...inBaseUnit, second: isWorthRestating ? secondReading(quantity, value, unpadded) : '' };
+    return {
+      ...inBaseUnit,
+      second: isWorthRestating ? secondReading(quantity, value, RESTATED_ENTRY_DIGITS) : '',
+    };
   }
 
   function inWords(quantity, value) {

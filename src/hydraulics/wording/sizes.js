@@ -16,7 +16,7 @@ export function readSize(values, reader) {
   return { text, unit: small.label };
 }
 
-/** { heading, columns, rows, remark }, or undefined where there are no sizes to list. */
+/** { heading, isTheAnswer, columns, rows, remark }, or undefined where there are no sizes to list. */
 export function describeSizes(calculation, decimals) {
   const sizes = sizesFor(calculation);
   if (sizes.length === 0) return undefined;
@@ -28,6 +28,7 @@ export function describeSizes(calculation, decimals) {
 
   return {
     heading: result.unitSystem === unitSystem ? heading : `${heading} (${result.unitSystem} list)`,
+    isTheAnswer: calculation.solveFor === structure.sizes.key,
     columns: Object.values(COLUMNS),
     rows: sizes.map((size) => ({
       id: size.id,

@@ -9,8 +9,8 @@ import { selectOutcome, selectPlan, selectResultToReveal } from '../../store/cal
 import { CalculatorRating } from './rating';
 import { useCalculatorEvents } from './useCalculatorEvents';
 
-// Sizes take the room of the grid's second line, so that the drawing stays in view.
-const outputsAboveDrawing = ({ sizes }) => (sizes ? 1 : 2) * GRID_COLUMNS;
+// The sizes of a sized pipe take the room of the grid's second line, so that the drawing stays in view.
+const outputsAboveDrawing = ({ sizes }) => (sizes?.isTheAnswer ? 1 : 2) * GRID_COLUMNS;
 
 const Drawing = memo(function Drawing({ structure, solved }) {
   const drawing = useMemo(
@@ -30,12 +30,17 @@ export const CalculatorOutcome = memo(function CalculatorOutcome() {
   const lagging = useDeferredValue(solved);
   const settled = lagging?.calculation.result === solved?.calculation.result ? solved : undefined;
 
+  const sizeList = solved?.sizes ? (
+    <SizeList key="sizes" sizes={solved.sizes} onChoose={events.sizeChosen} />
+  ) : null;
+
   return (
     <>
       <Notices failure={failure} notes={solved?.notes} cause={resultToReveal} onFix={events.fixChosen} />
-      {solved?.sizes ? <SizeList sizes={solved.sizes} onChoose={events.sizeChosen} /> : null}
+      {solved?.sizes?.isTheAnswer ? sizeList : null}
       {solved ? <OutputGrid outputs={solved.outputs.slice(0, outputsAboveDrawing(solved))} /> : null}
       <Drawing structure={structure} solved={settled} />
+      {solved?.sizes?.isTheAnswer ? null : sizeList}
       {solved ? <OutputGrid outputs={solved.outputs.slice(outputsAboveDrawing(solved))} /> : null}
       {settled ? <CalculatorRating calculation={settled.calculation} decimals={settled.decimals} /> : null}
     </>

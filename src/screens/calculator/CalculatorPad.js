@@ -28,16 +28,21 @@ export const CalculatorPad = memo(function CalculatorPad({ isOnTop, onOpen }) {
   const isReady = useSelector(selectIsReady);
   const canSave = useSelector(selectHasEntries);
   const hasResult = useSelector((state) => selectResult(state) !== null);
+  const hasStatus = useSelector((state) => selectStatus(state).text !== '');
   useDeviceKeys({ isActive: isOnTop, isPadOpen, hasFocusedField, onKey });
 
   return (
     <Dock>
-      {isPadOpen || !hasResult ? (
+      {isPadOpen || hasStatus ? (
         <KeyRow>
           <Status onFocus={fieldFocused} />
-          {isPadOpen ? <WayTo name="Info" onOpen={onOpen} /> : null}
-          {isPadOpen ? <WayTo name="Save" disabled={!canSave} onOpen={onOpen} /> : null}
-          {hasResult ? <WayTo name="Report" onOpen={onOpen} /> : null}
+          {isPadOpen ? (
+            <>
+              <WayTo name="Info" onOpen={onOpen} />
+              <WayTo name="Save" disabled={!canSave} onOpen={onOpen} />
+              {hasResult ? <WayTo name="Report" onOpen={onOpen} /> : null}
+            </>
+          ) : null}
         </KeyRow>
       ) : null}
       {isPadOpen ? (

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { SaveDialog } from '../../components/records/SaveDialog';
@@ -23,19 +24,21 @@ export function CalculatorSave({ onClose }) {
   const stored = useSelector((state) => selectRecord(state, record?.id));
   const [openedAt] = useState(Date.now);
   const usual = record ?? { name: `${structureOf(structureType).name} ${formatDate(openedAt)}`, notes: '' };
+  const [label, setLabel] = useState(unsentLabel ?? usual);
 
   // Another browser tab may have changed the record.
   useEffect(() => {
     dispatch(loadSaved());
   }, [dispatch]);
 
-  /** Text that was typed and then dismissed, not cancelled, is offered again. */
-  function close(left) {
-    dispatch(
-      events.saveDismissed(left?.name === usual.name && left.notes === usual.notes ? undefined : left),
-    );
+  function close(unsent) {
+    dispatch(events.saveDismissed(unsent));
     onClose();
   }
+
+  // Text that was typed and then dismissed, not cancelled, is offered again. A browser's Back dismisses too.
+  const dismiss = () => close(label.name === usual.name && label.notes === usual.notes ? undefined : label);
+  usePreventRemove(true, dismiss);
 
   const save = (details) =>
     dispatch(saveCalculation({ calculation, shown: stored, ...details }))
@@ -50,11 +53,14 @@ export function CalculatorSave({ onClose }) {
 
   return (
     <SaveDialog
-      initial={unsentLabel ?? usual}
+      name={label.name}
+      notes={label.notes}
       overwrites={overwrites}
       limits={LIMITS}
       onSave={save}
-      onClose={close}
+      onChange={setLabel}
+      onDismiss={dismiss}
+      onCancel={() => close()}
     />
   );
 }

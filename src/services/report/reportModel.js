@@ -53,7 +53,7 @@ function solvedParts(calculation, decimals) {
   return {
     answer: { ...row(answer), second: [answer.second, ...remarks].filter(Boolean).join('  ·  ') },
     tables: [
-      { heading: 'Standard size for this flow', rows: standardSizeRows(calculation, decimals) },
+      { heading: 'Smallest standard size for this flow', rows: standardSizeRows(calculation, decimals) },
       { heading: 'Outputs', rows: [answer, ...describeOutputs(calculation, decimals)].map(row) },
     ],
     drawing: drawResult(calculation, resultReader(calculation, decimals)),

@@ -24,12 +24,18 @@ function filledRow(calculation, field, entry, { reader, problems, typingKey }) {
   return { remark, text, second, hintLead: hint?.lead, hint: hint?.label };
 }
 
-function emptyRow(calculation, field, { reader, used }, quantity) {
+function emptyRow(calculation, field, { reader, used, focusKey }, quantity) {
   const { key, role, variable, quantities } = field;
   if (role === 'optional') {
     const assumed = quantities.find((candidate) => candidate.default && candidate.key in used);
     if (!assumed) return { text: '', placeholder: 'optional' };
-    if (assumed !== variable) return { text: '', placeholder: assumed.defaultInWords, remark: 'optional' };
+    if (assumed !== variable)
+      return {
+        text: '',
+        placeholder: assumed.defaultInWords,
+        remark: 'optional',
+        ...(key !== focusKey && { unit: '' }),
+      };
     const { text } = reader.readEntry(variable, suppliedEntry(calculation, key, used[key]));
     return { text, isDefault: true, remark: 'optional, at its default' };
   }

@@ -62,11 +62,17 @@ function preview(calculation, decimals) {
   return { tone: 'result', text: `Preview: ${planOf(calculation).unknown.symbol} = ${amounts}` };
 }
 
-/** The pad's status line: { text, tone }, with the `fieldKey` that keeps Calc off, if one does. */
+/** A result must not look clean while a hinted row is scrolled out of view. */
+function doubtAbout(rows) {
+  const hinted = rows.find(({ hint }) => hint);
+  return { fieldKey: hinted?.key, tone: 'caution', text: hinted ? `${hinted.title} may be a slip` : '' };
+}
+
+/** The pad's status line: { text, tone }, with the `fieldKey` that it is about, if any. */
 export const selectStatus = createSelector(
-  [selectCalculation, selectView, selectUnready],
-  (calculation, { reader, decimals, problems }, unready) => {
-    if (calculation.result) return { tone: 'soft', text: '' };
+  [selectCalculation, selectView, selectUnready, selectRows],
+  (calculation, { reader, decimals, problems }, unready, rows) => {
+    if (calculation.result) return doubtAbout(rows);
     if (!unready) return preview(calculation, decimals);
 
     const field = planOf(calculation).inputFields.find(({ key }) => problems[key]) ?? unready;
@@ -90,10 +96,10 @@ export const selectPad = createSelector(
     const field = fieldOf(calculation, focusKey);
     const hasNumber = typingKey !== null && numberIn(calculation.entries[typingKey].text) !== undefined;
     return {
-      unitKeys: unitKeysFor(calculation, field).map(({ id, label, isFull }) => ({
+      unitKeys: unitKeysFor(calculation, field).map(({ id, label, notation, isFull }) => ({
         id,
         label,
-        isOn: hasNumber || Boolean(isFull),
+        isOn: isFull ?? (hasNumber && !notation.isTaken),
       })),
       isSigned: notationOf(calculation, field).quantity.min < 0,
     };

@@ -33,7 +33,7 @@ export function pressUnitKey(state, isWanted) {
   if (isFull) {
     focus(state, field.key);
     enter(state, fullEntry(calculation, field, notation));
-  } else if (notation && numberIn(text) !== undefined) {
+  } else if (notation && !notation.isTaken && numberIn(text) !== undefined) {
     enter(state, namedEntry(notation, text));
   } else {
     return false;

@@ -1,5 +1,5 @@
 // A typed number far from what is usual, which would be nearer if read another way, is probably a slip.
-import { formatNumber, fromSI, withUnit } from '../../hydraulics';
+import { formatNumber, fromSI, planOf, quantitiesGiven, withUnit } from '../../hydraulics';
 import { entryIn, inputsOf, notationOf, typedEntry, withEntry } from './entries';
 import { problemsOf } from './problems';
 import { notationsFor } from './unitKeys';
@@ -21,16 +21,24 @@ function otherReadings(calculation, field, entry) {
   const inOtherUnits = [...notations.filter(({ quantity }) => quantity === shown.quantity), ...notations].map(
     (notation) => ({ notation, text: entry.text }),
   );
-  const mistaken = (shown.quantity.mistakenFor?.(Number(entry.text), inputsOf(calculation)) ?? []).map(
-    ({ value, reason }) => ({
+  const mistaken = (shown.quantity.mistakenFor?.(Number(entry.text), inputsOf(calculation)) ?? [])
+    // Changing the digits is a bolder guess than changing the unit, so it must give a usual value.
+    .filter(({ value }) => oddnessOf(shown.quantity, value) === 1)
+    .map(({ value, reason }) => ({
       notation: shown,
       text: formatNumber(fromSI(value, shown.unit), 0, { significant: SUGGESTED_DIGITS }),
       reason,
-    }),
-  );
+    }));
   // After a toggle the row no longer shows the digits that were typed.
   const mayAskUnit = !entry.isUnitNamed && typedEntry(shown, entry.text).value === entry.value;
   return mayAskUnit ? [...inOtherUnits, ...mistaken] : mistaken;
+}
+
+function hasOddInputBeside(calculation, key) {
+  const inputs = inputsOf(calculation);
+  return quantitiesGiven(planOf(calculation), inputs).some(
+    (other) => other.key !== key && oddnessOf(other, inputs[other.key]) > 1,
+  );
 }
 
 const inWords = ({ quantity, unit }, text) => withUnit(withUnit(text, unit.label), quantity.keyWords);
@@ -40,8 +48,9 @@ export function hintFor(calculation, field, problems) {
   const entry = entryIn(calculation, field);
   if (!entry?.text || !entry.value) return undefined;
   const shown = notationOf(calculation, field);
-  // A refused number is offered any reading that is usual, or nearly so.
-  let leastOddness = Math.max(oddnessOf(shown.quantity, entry.value), problems[field.key] ? 2 : 1);
+  // A refused number is offered any reading that is usual, or nearly so, unless another row is the likelier slip.
+  const isSuspect = problems[field.key] && !hasOddInputBeside(calculation, entry.quantity);
+  let leastOddness = Math.max(oddnessOf(shown.quantity, entry.value), isSuspect ? 2 : 1);
   if (leastOddness === 1) return undefined;
 
   let hint;

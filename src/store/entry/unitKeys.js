@@ -1,25 +1,22 @@
 import { planOf, unitsOf, withUnit } from '../../hydraulics';
 import { entryIn, inputsOf, notationOf } from './entries';
 
-/** The quantities that a row may take. Velocity can stand in either of two rows, but not in both. */
-function openQuantities(calculation, field) {
+/** Each has its unit's `job`: 'base', 'small' or 'daily'. Velocity `isTaken` once it stands in the other of its rows. */
+function everyNotation(calculation, field) {
+  const inputs = inputsOf(calculation);
   const others = planOf(calculation).inputFields.filter((other) => other !== field);
-  return field.quantities.filter(({ key }) =>
-    others.every((other) => entryIn(calculation, other)?.quantity !== key),
-  );
+  return field.quantities.flatMap((quantity) => {
+    const isTaken = others.some((other) => entryIn(calculation, other)?.quantity === quantity.key);
+    const units = Object.entries(unitsOf(quantity, calculation.unitSystem, inputs));
+    // The key into a stand-in comes last, so that it keeps its place once the stand-in's other unit joins it.
+    if (quantity.keyUnit === 'base') units.reverse();
+    return units.map(([job, unit]) => ({ quantity, unit, job, isTaken }));
+  });
 }
 
-/** Every notation that a row may take, each with its unit's `job`: 'base', 'small' or 'daily'. */
-export function notationsFor(calculation, field) {
-  const inputs = inputsOf(calculation);
-  return openQuantities(calculation, field).flatMap((quantity) =>
-    Object.entries(unitsOf(quantity, calculation.unitSystem, inputs)).map(([job, unit]) => ({
-      quantity,
-      unit,
-      job,
-    })),
-  );
-}
+/** Every notation that a row may take. */
+export const notationsFor = (calculation, field) =>
+  everyNotation(calculation, field).filter(({ isTaken }) => !isTaken);
 
 const KEY_IDS = { base: 'base-unit', small: 'unit', daily: 'mgd' };
 
@@ -36,7 +33,7 @@ function keyFor(notation) {
  * quantity. The one that `isFull` needs no digits.
  */
 export function unitKeysFor(calculation, field) {
-  const notations = notationsFor(calculation, field);
+  const notations = everyNotation(calculation, field);
   if (notations.length === 1) return [];
   const { variable } = field;
   const held = notationOf(calculation, field).quantity;
