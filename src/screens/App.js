@@ -3,7 +3,7 @@ import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
-import { RootView } from '../components/base/primitives';
+import { RootView } from '../components/device/primitives';
 import { createStore } from '../store';
 import { loadDrafts } from '../store/draftsSlice';
 import { loadSaved } from '../store/savedSlice';

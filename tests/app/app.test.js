@@ -2,7 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, View } from 'react-native';
 import { App } from '../../src/screens/App';
-import { PDF_TIMEOUT_MS } from '../../src/services/report/createPdf';
+import { PDF_TIMEOUT_MS } from '../../src/services/report/pdf/createPdf';
 import { example, STRUCTURE_TYPES } from '../support/examples';
 
 /** A phone throws on text outside <Text>, which the test renderer lets pass. */

@@ -1,9 +1,9 @@
 import { Linking, Platform } from 'react-native';
 import { shareCsv } from '../../src/services/report/handOff';
-import { renderPdf } from '../../src/services/report/renderPdf';
+import { renderPdf } from '../../src/services/report/pdf/renderPdf';
 import { sendReport } from '../../src/services/report/sendReport';
 
-jest.mock('../../src/services/report/reportHtml', () => ({ reportHtml: () => '<p>Report</p>' }));
+jest.mock('../../src/services/report/pdf/reportHtml', () => ({ reportHtml: () => '<p>Report</p>' }));
 
 const PATH = '/cache/Outfall-report.pdf';
 const subject = 'Outfall <A> & B';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { SMALL_PHONE } from '../support/browser.js';
-import { assertInView, HALF_FULL_PIPE, userTest } from '../support/browserTest.js';
+import { assertInView, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
 
 userTest(
   'a pipe is sized and checked in 12 taps, and the next in 5',
@@ -59,4 +59,22 @@ userTest('a ditch has the outputs that reviewers ask for, and a rating that down
     readFileSync(await download.path(), 'utf8'),
     /^Normal depth y \(ft\),Flow Q \(cfs\),Velocity V \(ft\/s\)\n0\.000,0\.000,/,
   );
+});
+
+userTest('the title line, Info and the saved row follow a choice', async (user) => {
+  const inputs = { diameter: 1.74, head: 0.33 };
+  await user.solve({
+    structureType: 'orificeCircular',
+    choices: { opening: 'horizontal' },
+    solveFor: 'flow',
+    inputs,
+  });
+  await user.sees('Horizontal (riser top)');
+  await user.tap('open-info');
+  await user.sees('Q = Cw·P·H^1.5');
+  await user.back();
+  await saveAs(user, 'Riser');
+  await user.back();
+  await user.tap('open-saved');
+  assert.match(await user.text('saved-row'), /3\.451 cfs Circular orifice, horizontal/);
 });

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { build, runnerImport } from 'vite';
 import { app, userTest } from '../support/browserTest.js';
 
-const { reportHtml } = (await runnerImport('./src/services/report/reportHtml.js')).module;
+const { reportHtml } = (await runnerImport('./src/services/report/pdf/reportHtml.js')).module;
 
 // The browser's renderer alone, so that it can be given any model.
 const { output: renderer } = await build({

@@ -8,7 +8,7 @@ import { solvedCalculation } from '../support/solving.js';
 
 const { buildReport } = (await runnerImport('./src/services/report/reportModel.js')).module;
 const { linkTo } = (await runnerImport('./src/services/records/record.js')).module;
-const { reportHtml } = (await runnerImport('./src/services/report/reportHtml.js')).module;
+const { reportHtml } = (await runnerImport('./src/services/report/pdf/reportHtml.js')).module;
 
 const NAME = 'Écluse <b>Łódź</b> (1)';
 const NOTES = 'Sheet C-4\nChecked against the survey';

@@ -1,6 +1,6 @@
 import { linkTo } from '../../src/services/records/record';
-import { createPdf, PDF_TIMEOUT_MS } from '../../src/services/report/createPdf';
-import { reportHtml } from '../../src/services/report/reportHtml';
+import { createPdf, PDF_TIMEOUT_MS } from '../../src/services/report/pdf/createPdf';
+import { reportHtml } from '../../src/services/report/pdf/reportHtml';
 import { buildReport } from '../../src/services/report/reportModel';
 import { halfFullPipe, openCalculator } from '../support/calculator';
 import { ALL_CALCULATIONS, example } from '../support/examples';

@@ -1,7 +1,7 @@
 // What any release saved opens whole.
 import { buildRating } from '../../src/services/rating';
 import { outcomeOf } from '../../src/services/records/record';
-import { reportHtml } from '../../src/services/report/reportHtml';
+import { reportHtml } from '../../src/services/report/pdf/reportHtml';
 import { buildReport } from '../../src/services/report/reportModel';
 import { selectRestorable } from '../../src/store/draftsSlice';
 import { selectSettings } from '../../src/store/settingsSlice';

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shape, space } from '../../styles/tokens';
-import { View } from './primitives';
+import { View } from '../device/primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

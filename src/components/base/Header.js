@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_TEXT_SCALE, shape, space } from '../../styles/tokens';
 import { Button } from './Button';
-import { View } from './primitives';
+import { View } from '../device/primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

@@ -1,6 +1,6 @@
 import { shape, space } from '../../styles/tokens';
 import { useAnnouncement } from '../device/announcements';
-import { View } from './primitives';
+import { View } from '../device/primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { shape, space } from '../../styles/tokens';
 import { Touchable } from '../touch/Touchable';
-import { View } from './primitives';
+import { View } from '../device/primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

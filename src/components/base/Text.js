@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { type } from '../../styles/tokens';
-import { UnstyledText } from './primitives';
+import { UnstyledText } from '../device/primitives';
 import { themedStyles } from './themedStyles';
 
 /** The colours that text and icons may have, by name. */

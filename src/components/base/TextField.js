@@ -2,7 +2,7 @@ import { TextInput } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { font, shape, space } from '../../styles/tokens';
 import { useAnnouncement } from '../device/announcements';
-import { View } from './primitives';
+import { View } from '../device/primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

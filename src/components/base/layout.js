@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pageStyle } from '../../styles/page';
 import { shape, space } from '../../styles/tokens';
-import { View } from './primitives';
+import { View } from '../device/primitives';
 import { Text } from './Text';
 import { themedStyles } from './themedStyles';
 

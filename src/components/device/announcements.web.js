@@ -1,4 +1,4 @@
-import { View } from '../base/primitives';
+import { View } from './primitives';
 
 /** A browser speaks alerts and live regions by itself. */
 export function useAnnouncement() {}

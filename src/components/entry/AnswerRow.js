@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { withUnit } from '../../hydraulics';
 import { space } from '../../styles/tokens';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
 import { LiveRegion } from '../device/announcements';

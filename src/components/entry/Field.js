@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { withUnit } from '../../hydraulics';
 import { space } from '../../styles/tokens';
 import { Button } from '../base/Button';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
 import { useAnnouncement } from '../device/announcements';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { variableOf } from '../../hydraulics';
 import { CONTROL_TEXT_SCALE, space } from '../../styles/tokens';
 import { Fill } from '../base/layout';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Segments } from '../base/Segments';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';

@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shape } from '../../styles/tokens';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { RevealingScroll } from '../device/RevealingScroll';
 

@@ -2,7 +2,7 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import { shape, space } from '../../styles/tokens';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

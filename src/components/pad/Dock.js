@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutStyles } from '../base/layout';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { themedStyles } from '../base/themedStyles';
 
 const useStyles = themedStyles((theme) => ({

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Button } from '../base/Button';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { KeySurface } from '../touch/KeySurface';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { CONTROL_TEXT_SCALE, space } from '../../styles/tokens';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

@@ -3,7 +3,7 @@ import { variableOf } from '../../hydraulics';
 import { shape, space } from '../../styles/tokens';
 import { StructureIcon } from '../base/icons';
 import { Fill, Heading } from '../base/layout';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

@@ -1,6 +1,6 @@
 import { space } from '../../styles/tokens';
 import { Heading } from '../base/layout';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { space } from '../../styles/tokens';
 import { Heading, Padded } from '../base/layout';
 import { Notice } from '../base/Notice';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { CrossSection } from '../result/CrossSection';

@@ -4,7 +4,7 @@ import { space } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { StructureIcon } from '../base/icons';
 import { Fill } from '../base/layout';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';

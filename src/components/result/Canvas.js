@@ -2,7 +2,7 @@ import Svg, { G, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { DRAWING_LABEL_SIZE } from '../../styles/drawing';
 import { font } from '../../styles/tokens';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 
 /** An SVG at its own size, or smaller where it would not fit, under its `labels`: { text, x, y, anchor }. */
 export function Canvas({ width, height, labels, children }) {

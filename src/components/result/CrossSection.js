@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { drawingPaint } from '../../styles/drawing';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Canvas } from './Canvas';

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { formatBrief } from '../../hydraulics';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { Canvas } from './Canvas';
 

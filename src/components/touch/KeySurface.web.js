@@ -1,4 +1,4 @@
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { Touchable } from './Touchable';
 import { PAD_GROUP, useThumbKey } from './useThumbKey';

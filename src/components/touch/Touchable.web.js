@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from '../base/primitives';
+import { View } from '../device/primitives';
 import { isWithinFingertip, useOneAction } from './useOneAction';
 import { useTouchStyles } from './useTouchStyles';
 

@@ -16,8 +16,8 @@ function roundFactor(limit) {
  * Scales an outline into the canvas, inside a `border` of earth, plate or tank. An open section too flat to read is
  * stretched upward by a round factor.
  */
-export function fitToCanvas({ bed, height, poolLevel = 0, isClosed, dimensions, callouts }, border) {
-  const xs = bed(height).map(([x]) => x);
+export function fitToCanvas({ section, height, poolLevel = 0, isClosed, dimensions, callouts }, border) {
+  const xs = section.bed(height).map(([x]) => x);
   const least = Math.min(...xs);
   const width = Math.max(...xs) - least;
   const tall = Math.max(height, poolLevel);

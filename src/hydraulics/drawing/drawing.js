@@ -6,7 +6,7 @@ import { dimensionMarks, keptOnCanvas, layOutCallouts } from './annotations.js';
 import { CANVAS, fitToCanvas, pathThrough } from './canvas.js';
 
 // A definition's outline(values) is in metres, with y up from the lowest point:
-//   bed(depth)    the wetted boundary at a depth, as [x, y] points
+//   section       whose `bed(depth)` is drawn
 //   height, depth of the section and of its water
 //   isClosed      for a pipe, a box or an opening
 //   contractions  for a weir: how many ends of its notch the plate stands beside
@@ -56,7 +56,7 @@ function draw(structure, values, reader) {
   const { poolLevel, tailLevel, contractions, isClosed } = outline;
   const border = borderOf(outline);
   const { toCanvas, box, exaggeration } = fitToCanvas(outline, border);
-  const edge = outline.bed(outline.height).map(toCanvas);
+  const edge = outline.section.bed(outline.height).map(toCanvas);
   const surround = { ...grown(box, border), middle: toCanvas([0, outline.height / 2])[1] };
   const hasPool = poolLevel !== undefined;
 
@@ -82,7 +82,10 @@ function draw(structure, values, reader) {
     return [
       hasPool && tankUpTo('pool', Math.min(level, poolLevel)),
       tailLevel && tankUpTo('tailwater', Math.min(level, tailLevel)),
-      { part: 'water', path: pathThrough(outline.bed(Math.min(level, outline.depth)).map(toCanvas), true) },
+      {
+        part: 'water',
+        path: pathThrough(outline.section.bed(Math.min(level, outline.depth)).map(toCanvas), true),
+      },
     ].filter(Boolean);
   }
 

@@ -7,17 +7,26 @@ import { trapezoid } from './trapezoid.js';
 export const reachesCrown = (depth, crown) => depth > crown * (1 - 1e-14);
 
 /** Water that touches the roof wets all of it at once, so a box carries most just under that. */
-export function box(width, height) {
-  const open = trapezoid(width, 0, 0);
-  const underRoof = height * (1 - 1e-12);
-  return {
-    crown: height,
-    highestSurface: underRoof,
-    at: (depth) =>
-      reachesCrown(depth, height)
-        ? { area: width * height, wettedPerimeter: 2 * (width + height), topWidth: 0 }
-        : open.at(depth),
-    bed: open.bed,
-    peakDepth: () => underRoof,
-  };
+class Box {
+  constructor(width, height) {
+    this.open = trapezoid(width, 0, 0);
+    this.crown = height;
+    this.highestSurface = height * (1 - 1e-12);
+  }
+
+  at(depth) {
+    if (!reachesCrown(depth, this.crown)) return this.open.at(depth);
+    const { area, wettedPerimeter, topWidth: roof } = this.open.at(this.crown);
+    return { area, wettedPerimeter: wettedPerimeter + roof, topWidth: 0 };
+  }
+
+  peakDepth() {
+    return this.highestSurface;
+  }
+
+  bed(depth) {
+    return this.open.bed(depth);
+  }
 }
+
+export const box = (width, height) => new Box(width, height);

@@ -8,37 +8,52 @@ const DRAWN_SEGMENTS = 72;
  * A closed section with x = (span/2)·sin φ and y = (rise/2)·(1 − cos φ).
  * `measure(span, rise, φ)` gives the area and perimeter from the invert up to φ on both sides.
  */
-function conduit(span, rise, measure, knownPeak) {
-  const airAbove = (depth) => (reachesCrown(depth, rise) ? 0 : rise - depth);
-  // Unlike acos(1 − 2y/rise), this keeps its digits at both invert and crown.
-  const angleAt = (depth) => 2 * Math.atan(Math.sqrt(depth / airAbove(depth)));
+class Conduit {
+  constructor(span, rise, measure, knownPeak) {
+    this.span = span;
+    this.crown = rise;
+    this.highestSurface = rise;
+    this.measure = measure;
+    this.peak = knownPeak;
+  }
 
-  function at(depth) {
-    const { area, wettedPerimeter } = measure(span, rise, angleAt(depth));
-    return { area, wettedPerimeter, topWidth: ((2 * span) / rise) * Math.sqrt(depth * airAbove(depth)) };
+  airAbove(depth) {
+    return reachesCrown(depth, this.crown) ? 0 : this.crown - depth;
+  }
+
+  // Unlike acos(1 − 2y/rise), this keeps its digits at both invert and crown.
+  angleAt(depth) {
+    return 2 * Math.atan(Math.sqrt(depth / this.airAbove(depth)));
+  }
+
+  at(depth) {
+    const { span, crown: rise } = this;
+    const { area, wettedPerimeter } = this.measure(span, rise, this.angleAt(depth));
+    return { area, wettedPerimeter, topWidth: ((2 * span) / rise) * Math.sqrt(depth * this.airAbove(depth)) };
   }
 
   // Manning flow goes as A^(5/3)/P^(2/3), so it peaks where 2·(dP/dy)/P has risen to 5·T/A.
-  function frictionOverGain(air) {
-    const depth = rise - air;
-    const { area, wettedPerimeter, topWidth } = at(depth);
+  frictionOverGain(depth) {
+    const { span, crown: rise } = this;
+    const { area, wettedPerimeter, topWidth } = this.at(depth);
     const wallLean = ((span / rise) ** 2 * (rise - 2 * depth)) / topWidth;
     const perimeterPerDepth = 2 * Math.sqrt(1 + wallLean ** 2);
     return (2 * perimeterPerDepth * area) / (5 * topWidth * wettedPerimeter);
   }
 
-  let peak = knownPeak;
-  const peakDepth = () => (peak ??= rise - findRoot(frictionOverGain, 1, rise / 100, rise / 4));
-
-  function bed(depth) {
-    const edge = angleAt(depth);
-    return Array.from({ length: DRAWN_SEGMENTS + 1 }, (_, index) => {
-      const angle = edge * ((2 * index) / DRAWN_SEGMENTS - 1);
-      return [(span / 2) * Math.sin(angle), rise * Math.sin(angle / 2) ** 2];
-    });
+  peakDepth() {
+    const { crown } = this;
+    this.peak ??= crown - findRoot((air) => this.frictionOverGain(crown - air), 1, crown / 100, crown / 4);
+    return this.peak;
   }
 
-  return { crown: rise, highestSurface: rise, at, bed, peakDepth };
+  bed(depth) {
+    const edge = this.angleAt(depth);
+    return Array.from({ length: DRAWN_SEGMENTS + 1 }, (_, index) => {
+      const angle = edge * ((2 * index) / DRAWN_SEGMENTS - 1);
+      return [(this.span / 2) * Math.sin(angle), this.crown * Math.sin(angle / 2) ** 2];
+    });
+  }
 }
 
 // The subtraction cancels at small angles, where its series is exact to rounding.
@@ -53,9 +68,9 @@ const measureCircle = (diameter, rise, angle) => ({
   wettedPerimeter: diameter * angle,
 });
 
-const CIRCLE_PEAK = conduit(1, 1, measureCircle).peakDepth();
+const CIRCLE_PEAK = new Conduit(1, 1, measureCircle).peakDepth();
 
-export const circle = (diameter) => conduit(diameter, diameter, measureCircle, CIRCLE_PEAK * diameter);
+export const circle = (diameter) => new Conduit(diameter, diameter, measureCircle, CIRCLE_PEAK * diameter);
 
 /** Simpson's rule over equal steps of φ. Rotating (sin, cos) by one step saves a sine call for each slice. */
 function measureEllipse(span, rise, angle) {
@@ -79,4 +94,4 @@ function measureEllipse(span, rise, angle) {
   return { area: (span * rise * areaSum * step) / 6, wettedPerimeter: (arcSum * step) / 3 };
 }
 
-export const ellipse = (span, rise) => conduit(span, rise, measureEllipse);
+export const ellipse = (span, rise) => new Conduit(span, rise, measureEllipse);

@@ -32,7 +32,7 @@ const channelVariables = (...shape) => [
 function outline(values) {
   const { depth, height, width, leftSlope } = values;
   return {
-    bed: sectionOf(values).bed,
+    section: sectionOf(values),
     height: height ?? depth * DRAWN_BANK,
     depth,
     dimensions: {

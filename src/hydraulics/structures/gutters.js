@@ -91,7 +91,7 @@ const road = {
     const section = gutter(values);
     const { depth } = section.across(spread);
     return {
-      bed: section.bed,
+      section,
       height: Math.max(depth * DRAWN_CURB, gutterWidth * gutterSlope),
       depth,
       dimensions: {

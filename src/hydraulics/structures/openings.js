@@ -42,7 +42,7 @@ export const openingOutputs = (keys) =>
 function faceOutline({ sectionOf, sizeKey }, values, level, more) {
   const height = values[sizeKey];
   return {
-    bed: sectionOf(values).bed,
+    section: sectionOf(values),
     height,
     depth: Math.min(more.poolLevel, height),
     isClosed: true,
@@ -200,7 +200,7 @@ function horizontal(shape) {
       const across = values[planKey];
       const rim = Math.max(across * DRAWN_RISER, values.head / 2);
       return {
-        bed: trapezoid(across, 0, 0).bed,
+        section: trapezoid(across, 0, 0),
         height: rim,
         depth: rim,
         poolLevel: rim + values.head,

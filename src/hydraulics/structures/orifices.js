@@ -112,7 +112,7 @@ export const orificeGeneric = {
     const side = Math.sqrt(values.area);
     const poolLevel = side / 2 + values.head;
     return {
-      bed: box(side, side).bed,
+      section: box(side, side),
       height: side,
       depth: side,
       isClosed: true,

@@ -62,7 +62,7 @@ export const circularPipe = {
   },
   sketch: { diameter: 1, depth: 0.6 },
   outline: ({ diameter, depth }) => ({
-    bed: circle(diameter).bed,
+    section: circle(diameter),
     height: diameter,
     depth,
     isClosed: true,
@@ -104,7 +104,7 @@ export const ellipticalPipe = {
   references: [...oval.references, 'Precast sizes: ASTM C507, as tabulated in EPA SWMM 5.2.'],
   sketch: { span: 1.55, rise: 1, depth: 0.6 },
   outline: ({ span, rise, depth }) => ({
-    bed: ellipse(span, rise).bed,
+    section: ellipse(span, rise),
     height: rise,
     depth,
     isClosed: true,

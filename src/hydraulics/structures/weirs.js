@@ -1,12 +1,10 @@
 import { note } from '../notes.js';
 import { CONSTANTS_IN_SI } from '../quantities/constants.js';
-import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../quantities/outputs.js';
 import { FOOT } from '../quantities/units.js';
 import {
   angle,
   dischargeCoefficient,
   flow,
-  length,
   misplacedPoint,
   number,
   usually,
@@ -15,71 +13,20 @@ import {
 import { trapezoid } from '../sections/trapezoid.js';
 import { byForwardFormula, byPowerLaw, bySearch } from '../solving/inversion.js';
 import { rangeProblem } from '../solving/validation.js';
+import {
+  CREST_EXPONENT,
+  crestCoefficientSlips,
+  crestFlow,
+  crestVariables,
+  FREE_FALL,
+  headAbove,
+  rectangle,
+  SHARP_CREST,
+  weir,
+} from './crests.js';
 import { waterMeasurementManual } from './references.js';
 
-const CREST_EXPONENT = 1.5;
 const CIPOLLETTI_SIDE_SLOPE = 1 / 4;
-const DRAWN_NOTCH = 1.3;
-
-const crestFlow = (coefficient, crest, head, exponent = CREST_EXPONENT) =>
-  coefficient * crest * head ** exponent;
-
-const headAbove = (datum, mostUsual) =>
-  length(
-    'head',
-    'Head',
-    'H',
-    `The height of the upstream water surface above the ${datum}, read at least four heads upstream, clear of the drawdown.`,
-    { usual: [0.015, mostUsual] },
-  );
-
-const crestVariables = [
-  usually(flow, 3e-4, 30),
-  length('length', 'Crest length', 'L', 'The length of the crest, across the flow.', {
-    shortLabel: 'Length',
-    usual: [0.14, 100],
-  }),
-  headAbove('crest', 1.6),
-];
-
-// Manuals print a level crest's coefficient in US units, in SI, or as a Cd with no unit.
-const crestCoefficientSlips = {
-  usual: [1.25, 2.3],
-  mistakenFor: (typed, { exponent: power = CREST_EXPONENT }) =>
-    power === CREST_EXPONENT
-      ? [
-          { value: typed * Math.sqrt(FOOT), reason: 'looks like a US value' },
-          { value: typed, reason: 'looks like an SI value' },
-          { value: typed * (2 / 3) * Math.sqrt(2 * CONSTANTS_IN_SI.US.gravity), reason: 'looks like a Cd' },
-        ]
-      : [],
-};
-
-const FREE_FALL = 'Steady flow that falls free of the crest: no tailwater over it, and a slow approach.';
-const SHARP_CREST = 'A sharp, thin-plate crest with air under the falling sheet.';
-
-/** `contractions` counts the ends of the notch that the plate stands beside. */
-const weir = (notchOf, contractions = 2) => ({
-  unknowns: { flow: byForwardFormula, length: byPowerLaw(1), head: byPowerLaw(CREST_EXPONENT) },
-  outputs: outputsNamed(SECTION_OUTPUTS, {
-    area: { help: 'The area of the notch up to the head.' },
-    velocity: { help: 'The mean velocity over that area, Q/A.' },
-  }),
-  measure: (values) => measureSection(notchOf(values).at(values.head), values.flow),
-  notes: [note('weir-range', ['low-head', 'short-crest'])],
-  rating: { levelKey: 'head' },
-  sketch: { length: 1.8, head: 0.6 },
-  outline: (values) => ({
-    bed: notchOf(values).bed,
-    height: values.head * DRAWN_NOTCH,
-    depth: values.head,
-    contractions,
-    dimensions: { left: ['head', 0, values.head], top: values.length && ['length', 0, values.length] },
-    callouts: { topRight: values.angle && 'angle' },
-  }),
-});
-
-const rectangle = (values) => trapezoid(values.length, 0, 0);
 
 const RECTANGLE = ['A = L·H;  P = L + 2·H;  T = L', 'R = A/P;  V = Q/A'];
 

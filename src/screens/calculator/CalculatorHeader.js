@@ -39,10 +39,11 @@ function ClearButton() {
 
 export const CalculatorHeader = memo(function CalculatorHeader(props) {
   const events = useCalculatorEvents();
-  const name = useSelector((state) => selectPlan(state).structure.name);
+  const { name, qualifier } = useSelector((state) => selectPlan(state).structure);
+  const savedName = useSelector(selectSavedName);
   const unitSystem = useSelector((state) => selectCalculation(state).unitSystem);
   return (
-    <Header title={name} subtitle={useSelector(selectSavedName)} {...props}>
+    <Header title={name} subtitle={[savedName, qualifier].filter(Boolean).join(' · ')} {...props}>
       <ClearButton />
       <Segments
         name="units"

@@ -67,9 +67,7 @@ function failedParts(calculation, decimals) {
     answer: { title: titleOf(planOf(calculation).unknown), value: headline, second: detail, isFailure: true },
     tables: [{ heading: 'Capacity', rows: describeCapacity(calculation, decimals).map(row) }],
     drawing: null,
-    notes: [
-      advice ?? `Any one of these would carry the flow. ${fixes.map(({ label }) => `${label}.`).join(' ')}`,
-    ],
+    notes: [advice ?? `To carry this flow, ${fixes.map(({ label }) => label.toLowerCase()).join(', or ')}.`],
   };
 }
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { PAPER } from '../../styles/themes';
+import { PAPER } from '../../../styles/themes';
 import { reportHtml } from './reportHtml';
 
 const ANDROID_11 = 30;

@@ -1,5 +1,5 @@
 import pdfMake from 'pdfmake/build/pdfmake';
-import { lightTheme as colours } from '../../styles/themes';
+import { lightTheme as colours } from '../../../styles/themes';
 import { drawingSvg } from './drawingSvg';
 import { FONT_URLS } from './pdfFonts.web';
 import { tableColumns } from './tableColumns';

@@ -1,5 +1,5 @@
-import normal from '../../../assets/fonts/IBMPlexSans-Regular.ttf';
-import bold from '../../../assets/fonts/IBMPlexSans-SemiBold.ttf';
+import normal from '../../../../assets/fonts/IBMPlexSans-Regular.ttf';
+import bold from '../../../../assets/fonts/IBMPlexSans-SemiBold.ttf';
 
 // pdfmake fetches a font only from a full address.
 const fullUrl = (url) => new URL(url, import.meta.url).href;

@@ -1,5 +1,5 @@
-import { DRAWING_LABEL_SIZE, drawingPaint } from '../../styles/drawing';
-import { lightTheme } from '../../styles/themes';
+import { DRAWING_LABEL_SIZE, drawingPaint } from '../../../styles/drawing';
+import { lightTheme } from '../../../styles/themes';
 import { markup } from './markup';
 
 const PAINT = drawingPaint(lightTheme);

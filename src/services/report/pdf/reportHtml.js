@@ -1,4 +1,4 @@
-import { lightTheme as colours } from '../../styles/themes';
+import { lightTheme as colours } from '../../../styles/themes';
 import { drawingSvg } from './drawingSvg';
 import { markup } from './markup';
 import { tableColumns } from './tableColumns';
