@@ -34,6 +34,16 @@ h2 {
   border: 0 solid;
   background: none;
   text-align: start;
+  /* Figures have no kerning or ligatures, and looking for them slows the layout of every result. */
+  font-kerning: none;
+  font-variant-ligatures: none;
+}
+
+/* A change elsewhere then neither lays these out nor paints them again. */
+[role='button'],
+[role='img'],
+[role='radiogroup'] {
+  contain: content;
 }
 
 /* A quick second tap must neither select a label nor zoom the page. */
