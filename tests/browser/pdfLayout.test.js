@@ -13,7 +13,7 @@ const { output: renderer } = await build({
   build: {
     write: false,
     assetsDir: 'renderer',
-    rolldownOptions: { input: 'src/services/report/renderPdf.web.js', preserveEntrySignatures: 'strict' },
+    rolldownOptions: { input: 'src/services/report/pdf/renderPdf.web.js', preserveEntrySignatures: 'strict' },
   },
 });
 
