@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import { LANDSCAPE, SMALL_PHONE } from '../support/browser.js';
-import { assertInView, HALF_FULL_PIPE, userTest } from '../support/browserTest.js';
+import { assertInView, HALF_FULL_PIPE, saveAs, userTest } from '../support/browserTest.js';
 import { example, unknownsOf } from '../support/examples.js';
 
 async function assertAccessible({ page }) {
@@ -173,4 +173,16 @@ userTest(
     assert.ok(field.width <= 560 && velocity.x > field.x + field.width);
   },
   { viewport: { width: 1440, height: 900 } },
+);
+
+userTest(
+  'in landscape the Save dialog’s buttons are in view under its warning',
+  async (user) => {
+    await user.solve(HALF_FULL_PIPE);
+    await saveAs(user, 'Outfall A');
+    await user.tap('open-save');
+    await user.sees('Save overwrites');
+    await assertInView(user, 'save-as-new', 'save-confirm');
+  },
+  { viewport: LANDSCAPE },
 );

@@ -9,12 +9,12 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
-  margin: { padding: space.l },
+  margin: { paddingVertical: space.s, paddingHorizontal: space.l },
   sheet: {
     width: '100%',
     maxWidth: 420,
     alignSelf: 'center',
-    gap: space.m,
+    gap: space.s,
     padding: space.l,
     borderRadius: shape.radius,
     backgroundColor: theme.page,

@@ -21,7 +21,7 @@ const useStyles = themedStyles((theme) => ({
     // Below 16 points a phone's browser zooms in on the field.
     fontSize: 16,
   },
-  lines: { minHeight: 2 * theme.size.touch, maxHeight: 3 * theme.size.touch, textAlignVertical: 'top' },
+  lines: { minHeight: 1.4 * theme.size.touch, maxHeight: 3 * theme.size.touch, textAlignVertical: 'top' },
 }));
 
 export function TextField({ label, problem, ...props }) {
