@@ -13,7 +13,7 @@ const asPlatform = (platform, testMatch) => ({
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect|stemmer|d3-|internmap))',
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect|stemmer|d3-|internmap|p-limit|yocto-queue))',
   ],
 });
 

@@ -1,4 +1,5 @@
 import { memo, useRef } from 'react';
+// Deprecated, but its successor needs Reanimated, a native library that nothing else here uses.
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { space } from '../../styles/tokens';
 import { Button } from '../base/Button';

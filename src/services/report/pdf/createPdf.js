@@ -1,9 +1,10 @@
+import pLimit from 'p-limit';
 import { renderPdf } from './renderPdf';
 
 // Android's converter refuses a second job until its own 30 s have passed.
 export const PDF_TIMEOUT_MS = 31_000;
 
-let previous = Promise.resolve();
+const inTurn = pLimit(1);
 
 function renderInTime(report) {
   return new Promise((resolve, reject) => {
@@ -15,8 +16,4 @@ function renderInTime(report) {
 }
 
 /** One at a time and under a timeout: on iOS a second call or a failed load leaves the promise unsettled. */
-export function createPdf(report) {
-  const pdf = previous.then(() => renderInTime(report));
-  previous = pdf.catch(() => {});
-  return pdf;
-}
+export const createPdf = (report) => inTurn(renderInTime, report);
