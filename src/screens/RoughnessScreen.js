@@ -1,4 +1,4 @@
-import { Fragment, useCallback, useState } from 'react';
+import { Fragment, useCallback, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Header } from '../components/base/Header';
@@ -16,6 +16,12 @@ export function RoughnessScreen({ navigation }) {
   const dispatch = useDispatch();
   const [query, setQuery] = useState('');
   const groups = searchMaterials(query);
+  const list = useRef(null);
+
+  function search(text) {
+    setQuery(text);
+    list.current.scrollTo({ y: 0, animated: false });
+  }
 
   const pick = useCallback(
     (material) => {
@@ -35,7 +41,7 @@ export function RoughnessScreen({ navigation }) {
             label="Search materials"
             placeholder="Concrete, CMP, PVC, riprap"
             value={query}
-            onChangeText={setQuery}
+            onChangeText={search}
             autoCorrect={false}
             autoCapitalize="none"
             returnKeyType="search"
@@ -44,7 +50,7 @@ export function RoughnessScreen({ navigation }) {
       </Column>
       {/* Edge to edge, Android does not resize the window for its keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={useLayoutStyles().fill}>
-        <ScrollView contentContainerStyle={useListStyle()} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={list} contentContainerStyle={useListStyle()} keyboardShouldPersistTaps="handled">
           {groups.map(({ category, materials }) => (
             <Fragment key={category}>
               <Heading>{category}</Heading>

@@ -11,7 +11,20 @@ const OPTIONS = {
   searchOptions: { prefix: (term, position) => position === 0 },
 };
 
-const wordsOf = (text) => MiniSearch.getDefault('tokenize')(text).filter(Boolean);
+// The size in "24 in CMP" names no material, and its "in" would find "inlets".
+const SIZE = /^[\d./x-]*("|'|in|inch|inches|ft|mm)?[.,]?$/i;
+
+function wordsOf(query) {
+  const described = query.split(/\s+/).filter((part) => !SIZE.test(part));
+  return MiniSearch.getDefault('tokenize')(described.join(' ')).filter(Boolean);
+}
+
+/** As in "3 x 1", the one size that does tell materials apart. */
+const corrugationIn = (text) =>
+  text
+    .match(/[\d/-]+ ?x ?[\d/]+/i)?.[0]
+    .replace(/ /g, '')
+    .toLowerCase();
 
 let index;
 
@@ -28,17 +41,22 @@ function wordCounter(words, fields) {
  * Those with the most words in their names come first, and then the table's order holds. The library's own score
  * favours rare words, so it would put an unusual material above the usual one.
  */
-function matchesOf(words) {
+function matchesOf(query) {
+  const words = wordsOf(query);
+  const corrugation = corrugationIn(query);
   const anywhere = wordCounter(words, OPTIONS.fields);
   const inNames = wordCounter(words, NAMES);
-  return MATERIALS.filter((material) => words.length > 0 && anywhere(material) === words.length).sort(
+  const matched = (material) =>
+    anywhere(material) + (corrugation && corrugation === corrugationIn(material.name) ? 1 : 0);
+  const most = Math.max(1, ...MATERIALS.map(matched));
+  return MATERIALS.filter((material) => matched(material) === most).sort(
     (a, b) => inNames(b) - inNames(a) || MATERIALS.indexOf(a) - MATERIALS.indexOf(b),
   );
 }
 
-/** The materials that match every word of the query, grouped by category, with the best match first. */
+/** The materials that match the most words of the query, grouped by category, with the best match first. */
 export function searchMaterials(query) {
-  const matches = query.trim() === '' ? MATERIALS : matchesOf(wordsOf(query));
+  const matches = query.trim() === '' ? MATERIALS : matchesOf(query);
   return [...new Set(matches.map(({ category }) => category))].map((category) => ({
     category,
     materials: matches.filter((material) => material.category === category),
