@@ -10,11 +10,11 @@ export function RecoveryOffer({ count, onRecover }) {
     <Notice
       role="alert"
       isError={Boolean(error)}
-      headline={error ? 'Could not recover' : 'A saved list was cut short'}
+      headline={error ? 'Could not recover' : 'A saved list was damaged'}
       detail={
         error
           ? WRITE_FAULTS[error.code]
-          : 'The calculations before the cut are whole, and can be brought back.'
+          : 'The calculations that the damage did not touch can be brought back.'
       }
     >
       <Button

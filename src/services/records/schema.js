@@ -40,7 +40,9 @@ const record = v.object({
   outputs: mapOf(number),
   solvedIn: v.optional(unitSystem),
   resultNotes: v.optional(v.array(v.object({ code: v.string() }))),
+  errorCode: v.optional(v.string()),
   limit: v.optional(number),
+  limitSide: v.optional(v.string()),
   entries: v.optional(entries),
   // Format version 1 has these in place of `entries`.
   defaulted: v.optional(v.array(v.string())),
@@ -55,3 +57,7 @@ const isShowable = (schema) => (value) => v.is(schema, value) && Boolean(planOf(
 
 export const isRecord = isShowable(record);
 export const isDraft = isShowable(draft);
+
+/** The fields that no format version up to this release's has. */
+export const unknownFieldsOf = (stored) =>
+  Object.fromEntries(Object.entries(stored).filter(([key]) => !Object.hasOwn(record.entries, key)));

@@ -1,42 +1,52 @@
-import { ARR, parse as parsePartial } from 'partial-json';
-import { isRecord } from '../records/schema';
-import { attempt, isSameJson, storageError, storedDocument } from './storedDocument';
+import { isRecord, unknownFieldsOf } from '../records/schema';
+import { hidesRecords, idsBeforeDamage, wholeRecordsIn } from './damagedList';
+import { askToPersist } from './persistence';
+import { isSameJson, storageError, storedDocument } from './storedDocument';
 
 const NO_RECORDS = { records: [], unreadable: [] };
 
 // An item that this release cannot read stays in the stored list, for one that can.
 const list = storedDocument('calculations', {
   empty: NO_RECORDS,
-  salvage(json) {
-    if (!Array.isArray(json)) return { content: NO_RECORDS, isWhole: false };
+  salvage(json, text) {
+    if (!Array.isArray(json) || hidesRecords(json, text)) return { content: NO_RECORDS, isWhole: false };
     const content = { records: [], unreadable: [] };
     for (const item of json) content[isRecord(item) ? 'records' : 'unreadable'].push(item);
     return { content, isWhole: true };
   },
   toJson: ({ records, unreadable }) => [...records, ...unreadable],
+  isLocked: true,
 });
+
+const backupLedger = (name) =>
+  storedDocument(name, {
+    empty: [],
+    salvage: (json) => ({ content: Array.isArray(json) ? json : [], isWhole: true }),
+    isLocked: true,
+  });
 
 // The backups that have given up their records, so that one deleted since is not offered again.
-const spentBackups = storedDocument('recovered', {
-  empty: [],
-  salvage: (json) => ({ content: Array.isArray(json) ? json : [], isWhole: true }),
-});
+const spentBackups = backupLedger('recovered-in-full');
+// An earlier release took only the records before the damage from these.
+const partlySpentBackups = backupLedger('recovered');
 
-/** Only the list may be unfinished, so a record that was itself cut is left out. */
-function wholeRecordsIn(text) {
-  const isCutShort = attempt(() => JSON.parse(text)) === undefined;
-  const items = isCutShort && attempt(() => parsePartial(text, ARR));
-  return Array.isArray(items) ? items.filter(isRecord) : [];
+async function keysIn(ledger) {
+  const { content, fault } = await ledger.read();
+  if (fault) throw storageError(fault);
+  return content;
 }
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
-/** The records in a list that was cut short, or in a backup of one, that `records` lacks. */
+/** The whole records in a damaged list, or in a backup of one, that were never recovered and that `records` lacks. */
 async function lostRecords(records) {
-  const { content: spent } = await spentBackups.read();
-  const texts = await list.damagedTexts((key) => !spent.includes(key));
+  const [spent, partlySpent] = await Promise.all([spentBackups, partlySpentBackups].map(keysIn));
+  const copies = await list.damagedCopies((key) => !spent.includes(key));
+  const found = copies.flatMap(({ key, text }) =>
+    wholeRecordsIn(text).filter(({ id }) => !(partlySpent.includes(key) && idsBeforeDamage(text).has(id))),
+  );
   const kept = byId(records);
-  return [...byId(texts.flatMap(wholeRecordsIn)).values()].filter(({ id }) => !kept.has(id));
+  return [...byId(found).values()].filter(({ id }) => !kept.has(id));
 }
 
 async function describeList({ content: { records, unreadable }, fault }) {
@@ -64,8 +74,15 @@ function without(records, id, shown) {
   return records.filter((record) => record !== stored);
 }
 
-export const putRecord = (record, shown) =>
-  changeRecords((records) => [record, ...without(records, record.id, shown)]);
+/** Saving over a record keeps the fields that a later release gave it. The id stays first, where recovery looks. */
+export function putRecord(record, shown) {
+  askToPersist();
+  return changeRecords((records) => {
+    const replaced = records.find(({ id }) => id === record.id);
+    const saved = { id: record.id, ...unknownFieldsOf(replaced ?? {}), ...record };
+    return [saved, ...without(records, record.id, shown)];
+  });
+}
 
 export const removeRecord = (shown) => changeRecords((records) => without(records, shown.id, shown));
 

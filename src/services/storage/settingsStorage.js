@@ -13,16 +13,16 @@ const SCHEMAS = Object.entries({
 
 const settings = storedDocument('settings', {
   empty: DEFAULT_SETTINGS,
+  // Another release may know fewer settings or more. Only a value that is not allowed is damage.
   salvage(json) {
-    const valid = SCHEMAS.filter(([key, schema]) => v.is(schema, json?.[key])).map(([key]) => [
-      key,
-      json[key],
-    ]);
-    return {
-      content: { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) },
-      isWhole: valid.length === SCHEMAS.length,
-    };
+    if (!json || typeof json !== 'object' || Array.isArray(json))
+      return { content: DEFAULT_SETTINGS, isWhole: false };
+    const content = { ...DEFAULT_SETTINGS, ...json };
+    const spoiled = SCHEMAS.filter(([key, schema]) => !v.is(schema, content[key]));
+    for (const [key] of spoiled) content[key] = DEFAULT_SETTINGS[key];
+    return { content, isWhole: spoiled.length === 0 };
   },
+  isLocked: true,
 });
 
 export const readSettings = settings.read;

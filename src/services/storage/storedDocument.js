@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import { deviceStorage } from './deviceStorage';
+import { turnsAcrossTabs } from './turns';
 
 const KEY_PREFIX = 'hydraulic-calculator/v1/';
 
@@ -22,25 +24,28 @@ const bytesIn = (text) => new TextEncoder().encode(text).length;
 
 /**
  * One JSON value in storage that is never lost to a fault.
- * `salvage(json)` gives { content, isWhole }: what can be used of a parsed value, and whether that is all of it.
+ * `salvage(json, text)` gives { content, isWhole }: what can be used of a parsed value, and whether that is all of it.
+ * `isLocked` makes browser tabs take turns. It is not for a value written as the page closes, when no lock is granted.
  */
-export function storedDocument(name, { empty, salvage, toJson = (content) => content }) {
+export function storedDocument(name, { empty, salvage, toJson = (content) => content, isLocked = false }) {
   const key = KEY_PREFIX + name;
   const backupPrefix = `${key}/backup/`;
   let lastRead = { text: null, content: empty, isWhole: true };
-  let queue = Promise.resolve();
 
   // One operation at a time, so that each sees what the one before it wrote.
-  function inTurn(operation) {
-    const outcome = queue.then(operation);
-    queue = outcome.catch(() => {});
-    return outcome;
-  }
+  const { inTurn, announceWrite } = isLocked ? turnsAcrossTabs(key) : { inTurn: pLimit(1) };
 
   async function fetchStored() {
     const text = await deviceStorage.getItem(key);
     if (text === null) return { text, content: empty, isWhole: true };
-    if (text !== lastRead.text) lastRead = { text, ...salvage(attempt(() => JSON.parse(text))) };
+    if (text !== lastRead.text)
+      lastRead = {
+        text,
+        ...salvage(
+          attempt(() => JSON.parse(text)),
+          text,
+        ),
+      };
     return lastRead;
   }
 
@@ -66,20 +71,24 @@ export function storedDocument(name, { empty, salvage, toJson = (content) => con
         throw storageError('write-failed', error);
       }
       lastRead = { text, content, isWhole: true };
+      // The value is stored, whether or not there was room to announce it.
+      await announceWrite?.().catch(() => {});
       return content;
     });
 
   const backupKeys = async () =>
     (await deviceStorage.getAllKeys()).filter((candidate) => candidate.startsWith(backupPrefix)).sort();
 
-  /** The text of each backup that `isWanted`, oldest first, and then the value's own if it is damaged. */
-  async function damagedTexts(isWanted) {
+  /** The { key, text } of each backup that `isWanted`, oldest first, and then of the value itself if it is damaged. */
+  async function damagedCopies(isWanted) {
     const { text, isWhole } = await inTurn(fetchStored);
     const backups = await Promise.all(
-      (await backupKeys()).filter(isWanted).map((backup) => deviceStorage.getItem(backup)),
+      (await backupKeys())
+        .filter(isWanted)
+        .map(async (backup) => ({ key: backup, text: await deviceStorage.getItem(backup) })),
     );
-    return isWhole ? backups : [...backups, text];
+    return isWhole ? backups : [...backups, { key, text }];
   }
 
-  return { read, update, backupKeys, damagedTexts };
+  return { read, update, backupKeys, damagedCopies };
 }
