@@ -15,7 +15,9 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   trackOnCover: { borderColor: theme.onCover },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  segment: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  // On a phone, a child that grows also stretches a track that has no width of its own.
+  wide: { flexGrow: 1 },
   plain: { backgroundColor: theme.softInk },
   onCover: { backgroundColor: theme.onCover },
   // The unknown wears the colour of its field.
@@ -24,9 +26,17 @@ const useStyles = themedStyles((theme) => ({
 
 /**
  * One choice among a few, which wrap when they must. `options` are { value, label, spoken }, and each test id is
- * `${name}-${value}`.
+ * `${name}-${value}`. One that `isWide` fills its row.
  */
-export const Segments = memo(function Segments({ name, label, options, chosen, onChoose, tone = 'plain' }) {
+export const Segments = memo(function Segments({
+  name,
+  label,
+  options,
+  chosen,
+  onChoose,
+  tone = 'plain',
+  isWide,
+}) {
   const styles = useStyles();
   const isOnCover = tone === 'onCover';
   const [ink, chosenInk] = isOnCover ? ['onCover', 'cover'] : ['plain', 'page'];
@@ -41,7 +51,7 @@ export const Segments = memo(function Segments({ name, label, options, chosen, o
           aria-checked={value === chosen}
           aria-label={spoken}
           onPress={() => onChoose(value)}
-          style={[styles.segment, value === chosen && styles[tone]]}
+          style={[styles.segment, isWide && styles.wide, value === chosen && styles[tone]]}
         >
           <Text variant="control" ink={value === chosen ? chosenInk : ink}>
             {text}

@@ -11,6 +11,7 @@ export const useLayoutStyles = themedStyles((theme) => ({
   // Keeps content to a readable width on a tablet or desktop.
   column: { width: '100%', maxWidth: shape.column, alignSelf: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
   fill: { flex: 1 },
   padded: { paddingVertical: space.m, paddingHorizontal: space.l, gap: space.s },
   heading: { paddingTop: space.l, paddingBottom: space.xs, paddingHorizontal: space.l },
@@ -20,6 +21,15 @@ export const Column = (props) => <View {...props} style={useLayoutStyles().colum
 export const Row = (props) => <View {...props} style={useLayoutStyles().row} />;
 export const Fill = (props) => <View {...props} style={useLayoutStyles().fill} />;
 export const Padded = (props) => <View {...props} style={useLayoutStyles().padded} />;
+
+/** Wraps children whose `minWidth` is a percentage. A phone counts a row's own padding in that, so `style` goes outside. */
+export function Tiles({ style, children }) {
+  return (
+    <View style={style}>
+      <View style={useLayoutStyles().tiles}>{children}</View>
+    </View>
+  );
+}
 
 /** A whole screen, clear of a notch at either side. */
 export function Page(props) {

@@ -4,7 +4,8 @@ import { AccessibilityInfo, View } from 'react-native';
 /** Has a screen reader say each new text. iOS has no live regions, and neither phone speaks an alert by itself. */
 export function useAnnouncement(text) {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    // Unqueued, it competes with VoiceOver reading the button that was just pressed.
+    if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }
 

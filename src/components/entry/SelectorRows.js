@@ -21,7 +21,7 @@ function SelectorRow(segments) {
         {segments.label.replace(' ', '\n')}
       </Text>
       <Fill>
-        <Segments {...segments} />
+        <Segments isWide {...segments} />
       </Fill>
     </View>
   );

@@ -8,7 +8,8 @@ const LONG_PRESS_MS = 500;
 
 export const useKeyStyles = themedStyles(({ size }) => ({
   row: { flexDirection: 'row', gap: size.gap, minHeight: size.touch },
-  key: { flex: 1, paddingHorizontal: 0 },
+  // A phone shares a row out on top of each minWidth, so a gap needs the same one as a key.
+  key: { flex: 1, minWidth: size.touch, paddingHorizontal: 0 },
 }));
 
 export const KeyRow = ({ children }) => <View style={useKeyStyles().row}>{children}</View>;

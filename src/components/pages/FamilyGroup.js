@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { variableOf } from '../../hydraulics';
 import { shape, space } from '../../styles/tokens';
 import { StructureIcon } from '../base/icons';
-import { Fill, Heading } from '../base/layout';
-import { View } from '../device/primitives';
+import { Fill, Heading, Tiles } from '../base/layout';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';
@@ -21,13 +20,7 @@ const useStyles = themedStyles((theme) => ({
     ...ruled(theme),
   },
   heading: { paddingTop: space.s, paddingHorizontal: space.l },
-  tiles: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: space.xs,
-    paddingBottom: space.xs,
-    ...ruled(theme),
-  },
+  tiles: { paddingHorizontal: space.xs, paddingBottom: space.xs, ...ruled(theme) },
   tile: {
     minWidth: '25%',
     alignItems: 'center',
@@ -75,7 +68,7 @@ export const FamilyGroup = memo(function FamilyGroup({ family, lastStructure, on
       <Heading variant="strong" style={styles.heading}>
         {family.name}
       </Heading>
-      <View style={styles.tiles}>
+      <Tiles style={styles.tiles}>
         {family.structures.map((structure) => (
           <Touchable key={structure.type} {...buttonFor(structure, styles.tile, structure.subtype)}>
             <StructureIcon icon={structure.icon} />
@@ -83,7 +76,7 @@ export const FamilyGroup = memo(function FamilyGroup({ family, lastStructure, on
             {markFor(structure)}
           </Touchable>
         ))}
-      </View>
+      </Tiles>
     </>
   );
 });

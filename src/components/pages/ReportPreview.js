@@ -10,14 +10,9 @@ import { Passage } from './Passage';
 
 const useStyles = themedStyles((theme) => ({
   answer: { paddingVertical: space.s, paddingHorizontal: space.l, backgroundColor: theme.roles.result.fill },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: space.s,
-    paddingVertical: space.xs,
-    paddingHorizontal: space.l,
-    ...ruled(theme),
-  },
+  // The padding is outside the cells' row, since a phone would count it in their percentages.
+  row: { paddingVertical: space.xs, paddingHorizontal: space.l, ...ruled(theme) },
+  cells: { flexDirection: 'row', alignItems: 'center', columnGap: space.s },
   title: { flex: 1, minWidth: '30%' },
   second: { flexShrink: 1, textAlign: 'right' },
   value: { maxWidth: '50%' },
@@ -43,15 +38,17 @@ function TableRow({ title, value, second }) {
   const styles = useStyles();
   return (
     <View testID="report-row" accessible style={styles.row}>
-      <Text style={styles.title}>{title}</Text>
-      {second ? (
-        <Text variant="small" ink="soft" style={styles.second}>
-          {second}
+      <View style={styles.cells}>
+        <Text style={styles.title}>{title}</Text>
+        {second ? (
+          <Text variant="small" ink="soft" style={styles.second}>
+            {second}
+          </Text>
+        ) : null}
+        <Text variant="strong" style={styles.value}>
+          {value}
         </Text>
-      ) : null}
-      <Text variant="strong" style={styles.value}>
-        {value}
-      </Text>
+      </View>
     </View>
   );
 }

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { withUnit } from '../../hydraulics';
 import { space } from '../../styles/tokens';
-import { View } from '../device/primitives';
+import { Tiles } from '../base/layout';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 
 export const GRID_COLUMNS = 3;
 
 const useStyles = themedStyles((theme) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: space.l, ...ruled(theme) },
+  grid: { paddingLeft: space.l, ...ruled(theme) },
   // A cell that needs more room, as with large text, takes it and pushes the next one down.
   cell: {
     minWidth: `${Math.floor(100 / GRID_COLUMNS)}%`,
@@ -34,10 +34,10 @@ export function OutputGrid({ outputs }) {
   const styles = useStyles();
   if (outputs.length === 0) return null;
   return (
-    <View style={styles.grid}>
+    <Tiles style={styles.grid}>
       {outputs.map(({ key, label, text, unit }) => (
         <Cell key={key} name={key} label={label} text={text} unit={unit} />
       ))}
-    </View>
+    </Tiles>
   );
 }

@@ -5,10 +5,15 @@ import { useTouchStyles } from './useTouchStyles';
 
 const ACTIVATE = [{ name: 'activate' }];
 
-/** Android drops every finger's events once the first finger's view is gone, so no key is itself a touch's target. */
-export const KeyTray = (props) => <View {...props} pointerEvents="box-only" />;
+const FACE = { flexShrink: 1 };
 
-export function KeySurface({ style, onPress, disabled, ...props }) {
+export const KeyTray = View;
+
+/**
+ * Android drops every finger's events once the first finger's view is gone, so touches pass through a key and its face.
+ * "box-only" on the tray would do that too, but it also keeps TalkBack's exploring finger from the keys.
+ */
+export function KeySurface({ style, onPress, disabled, children, ...props }) {
   const styles = useTouchStyles();
   const [isHeld, setIsHeld] = useState(false);
   function activate() {
@@ -18,6 +23,7 @@ export function KeySurface({ style, onPress, disabled, ...props }) {
   return (
     <View
       ref={useThumbKey(onPress, setIsHeld)}
+      pointerEvents="box-none"
       accessible
       role="button"
       aria-disabled={disabled}
@@ -26,6 +32,10 @@ export function KeySurface({ style, onPress, disabled, ...props }) {
       onAccessibilityTap={activate}
       {...props}
       style={[styles.target, style, isHeld && styles.pressed, disabled && styles.disabled]}
-    />
+    >
+      <View pointerEvents="none" style={FACE}>
+        {children}
+      </View>
+    </View>
   );
 }

@@ -1,25 +1,31 @@
 // Two thumbs overlap. React Native gives a touch to one Pressable at a time, Android sends every finger's events to
 // the first finger's view, and a browser makes no click at all. So the pad's keys are found by where fingers land.
 import { createContext } from 'react';
+import { landingPoint } from './landingPoint';
 
 const SLOP = { landing: 2, lifting: 16 };
 
-function holds(key, { pageX, pageY }, slop) {
-  const { left, right, top, bottom } = key.bounds();
-  return pageX >= left - slop && pageX <= right + slop && pageY >= top - slop && pageY <= bottom + slop;
+const holds = ({ left, right, top, bottom }, { x, y }, slop) =>
+  x >= left - slop && x <= right + slop && y >= top - slop && y <= bottom + slop;
+
+/** By how far the finger has moved, since the screen may have moved too. */
+function isStillOnKey({ bounds, point, tap }, { pageX, pageY }) {
+  return holds(bounds, { x: point.x + pageX - tap.x, y: point.y + pageY - tap.y }, SLOP.lifting);
 }
 
 /** `handlers` go on a view around the whole screen. `add` takes a key: { bounds(), press(tap), showHeld(isHeld) }. */
 export function trackThumbs() {
   const keys = new Set();
-  // By finger, in the order of landing: { key, tap, hasActed }.
+  // By finger, in the order of landing: { key, bounds, point, tap, hasActed }.
   const fingers = new Map();
 
-  function land(touch, landedAt) {
-    const key = [...keys].find((candidate) => holds(candidate, touch, SLOP.landing));
+  function land(touch, landedAt, event) {
+    const point = landingPoint(touch, event);
+    const key = [...keys].find((candidate) => holds(candidate.bounds(), point, SLOP.landing));
     fingers.delete(touch.identifier);
     if (!key) return;
-    fingers.set(touch.identifier, { key, tap: { x: touch.pageX, y: touch.pageY, landedAt } });
+    const tap = { x: touch.pageX, y: touch.pageY, landedAt };
+    fingers.set(touch.identifier, { key, bounds: key.bounds(), point, tap });
     key.showHeld?.(true);
   }
 
@@ -44,7 +50,7 @@ export function trackThumbs() {
     if (!finger) return;
     // A browser would follow the touch with a click.
     if (event.cancelable) event.preventDefault();
-    if (holds(finger.key, touch, SLOP.lifting)) actUpTo(finger, liftedAt);
+    if (isStillOnKey(finger, touch)) actUpTo(finger, liftedAt);
     forget(touch);
   }
 
