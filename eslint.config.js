@@ -76,7 +76,12 @@ export default [
     languageOptions: { globals: { ...globals.jest, device: 'readonly', resetDevice: 'readonly' } },
   },
   {
-    files: ['tests/browser/**/*.js', 'tests/support/{browser,*Test}.js', 'bench/**/*.js'],
+    files: [
+      'tests/browser/**/*.js',
+      'tests/phone/frames.test.js',
+      'tests/support/{browser,*Test}.js',
+      'bench/**/*.js',
+    ],
     languageOptions: { globals: globals.browser },
   },
   ...Object.entries(MAY_IMPORT).map(importRules),

@@ -5,15 +5,11 @@ const asPlatform = (platform, testMatch) => ({
   displayName: platform,
   haste: { ...haste, defaultPlatform: platform },
   testMatch,
-  setupFiles: [
-    ...preset.setupFiles,
-    'react-native-gesture-handler/jestSetup',
-    './tests/support/nativeLibraries.js',
-  ],
+  setupFiles: [...preset.setupFiles, './tests/support/nativeLibraries.js'],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|redux|reselect|stemmer|d3-|internmap))',
+    'node_modules/(?!(@?react-native|@reduxjs|react-redux|immer|redux|reselect|stemmer|d3-|internmap))',
   ],
 });
 

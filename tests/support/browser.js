@@ -6,7 +6,7 @@ import { delimiter, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
-import { keyNames } from './keys.js';
+import { stepsBy } from './steps.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
@@ -21,7 +21,9 @@ function findChromium() {
   return found;
 }
 
-export const launchChromium = () => chromium.launch({ executablePath: findChromium() });
+// Hinting would round each glyph's width, which no phone does.
+export const launchChromium = () =>
+  chromium.launch({ executablePath: findChromium(), args: ['--font-render-hinting=none'] });
 
 const DOUBLE_TAP = { ms: 320, distance: 40 };
 
@@ -50,28 +52,6 @@ export function userOf(page) {
 
   const tap = (id) => touch(find(id), id);
 
-  /** Taps digits and named keys, as in "11.3 next 1 unit", and counts the taps. */
-  async function press(keys) {
-    const names = keyNames(String(keys));
-    for (const name of names) await tap(`key-${name}`);
-    return names.length;
-  }
-
-  async function fill(values) {
-    for (const [key, value] of Object.entries(values)) {
-      await tap(`field-${key}`);
-      await press(value);
-    }
-  }
-
-  async function solve({ structureType, choices = {}, solveFor, inputs }) {
-    await tap(`structure-${structureType}`);
-    for (const choice of Object.entries(choices)) await tap(`choice-${choice.join('-')}`);
-    await tap(`solve-for-${solveFor}`);
-    await fill(inputs);
-    await tap('key-calc');
-  }
-
   const value = async (key) => ((await find(`value-${key}`).count()) ? find(`value-${key}`).innerText() : '');
 
   return {
@@ -80,9 +60,7 @@ export function userOf(page) {
     centreOf,
     touch,
     tap,
-    press,
-    fill,
-    solve,
+    ...stepsBy(tap),
     value,
     values: (...keys) => Promise.all(keys.map(value)),
     text: async (id) => (await find(id).innerText()).replace(/[\s\u200b]+/g, ' ').trim(),

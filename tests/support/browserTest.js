@@ -2,11 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startApp } from './browser.js';
 
-export const HALF_FULL_PIPE = {
-  structureType: 'circularPipe',
-  solveFor: 'flow',
-  inputs: { depth: 1, diameter: 2, slope: 0.01, n: 0.013 },
-};
+export { assertNear, HALF_FULL_PIPE } from './acceptance.js';
 
 export const app = {};
 before(async () => Object.assign(app, await startApp()));
@@ -27,10 +23,6 @@ export function userTest(name, body, options) {
     assert.deepEqual(faults, []);
     await user.page.context().close();
   });
-}
-
-export function assertNear(text, expected, share) {
-  assert.ok(Math.abs(Number(text) / expected - 1) <= share, `${text} is not within ${share} of ${expected}`);
 }
 
 /** Those of these elements that cannot be seen whole, without scrolling. */
