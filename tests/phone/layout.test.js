@@ -39,6 +39,11 @@ phoneTest(
     await phone.press('2');
     assertLevel(phone.frame('field-depth').y, phone.opening('field-depth').y);
 
+    await phone.scrollTo('solve-for-flow');
+    const scrolledByHand = phone.frame('field-depth').y;
+    await phone.press('backspace 1');
+    assert.equal(phone.frame('field-depth').y, scrolledByHand);
+
     await phone.scrollTo('cross-section');
     await phone.tap('key-calc');
     assert.ok(phone.isInView('value-flow'));

@@ -37,8 +37,8 @@ function Answer({ title, value, second, isFailure }) {
 function TableRow({ title, value, second }) {
   const styles = useStyles();
   return (
-    <View testID="report-row" accessible style={styles.row}>
-      <View style={styles.cells}>
+    <View accessible style={styles.row}>
+      <View testID="report-row" style={styles.cells}>
         <Text style={styles.title}>{title}</Text>
         {second ? (
           <Text variant="small" ink="soft" style={styles.second}>

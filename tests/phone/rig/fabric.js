@@ -10,7 +10,9 @@ const NOWHERE = { x: 0, y: 0, width: 0, height: 0 };
 /** A node is { family, props, children }. Its clones share the family. React sends only the props that changed. */
 function clone({ family, props }, children, changes = {}) {
   for (const key in changes) delete family.nativeProps[key];
-  const kept = Object.entries({ ...props, ...changes }).filter(([, value]) => value != null);
+  const kept = Object.entries({ ...props, ...changes }).filter(
+    ([, value]) => value !== null && value !== undefined,
+  );
   return { family, props: Object.fromEntries(kept), children: [...children] };
 }
 
