@@ -5,6 +5,11 @@ const asPlatform = (platform, testMatch) => ({
   displayName: platform,
   haste: { ...haste, defaultPlatform: platform },
   testMatch,
+  // A draft that one test left waiting must not be written during the next.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask', 'performance'],
+  },
   setupFiles: [...preset.setupFiles, './tests/support/nativeLibraries.js'],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   // These packages ship ES modules or JSX.

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import { AppState, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { RootView } from '../components/device/primitives';
 import { createStore } from '../store';
-import { loadDrafts } from '../store/draftsSlice';
+import { loadDrafts } from '../store/calculator/slice';
+import { writeDrafts } from '../store/draftsSlice';
 import { loadSaved } from '../store/savedSlice';
 import { loadSettings } from '../store/settingsSlice';
 import { THEMES } from '../styles/themes';
@@ -21,6 +22,11 @@ export function App() {
     store.dispatch(loadSettings());
     store.dispatch(loadDrafts());
     store.dispatch(loadSaved());
+    // Out of the foreground the app may be ended at any moment, and another browser tab may change the saved list.
+    const subscription = AppState.addEventListener('change', (state) =>
+      store.dispatch(state === 'active' ? loadSaved() : writeDrafts()),
+    );
+    return () => subscription.remove();
   }, [store]);
 
   return (

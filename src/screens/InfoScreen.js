@@ -40,10 +40,10 @@ export function InfoScreen({ navigation }) {
   const reader = createReader({ ...calculation, decimals: 0, values: inputsOf(calculation) });
   const define = (quantity) => ({ term: titleOf(quantity), text: quantity.help });
   const inputs = new Map([...structure.variables, ...structure.standIns].map((input) => [input.key, input]));
-  const variables = [...inputs.values()].map((input) => ({
-    ...define(input),
-    aside: `Allowed: ${rangeText(input, reader)}`,
-  }));
+  const inGroup = (group) =>
+    [...inputs.values()]
+      .filter((input) => input.group === group)
+      .map((input) => ({ ...define(input), aside: `Allowed: ${rangeText(input, reader)}` }));
   const outputs = structure.outputs.map(define);
 
   return (
@@ -52,7 +52,9 @@ export function InfoScreen({ navigation }) {
       <ScrollPage>
         <CrossSection drawing={drawSketch(structure)} />
         <Passage heading="Formulas" entries={describeFormulas(structure).map(formulaEntry)} />
-        <Passage heading="Variables" entries={variables} />
+        <Passage heading="Variables" entries={inGroup(undefined)} />
+        <Passage heading="Details" entries={inGroup('detail')} />
+        <Passage heading="Limits" entries={inGroup('limit')} />
         <Passage heading="Outputs" entries={outputs} />
         <Passage heading="Constants" entries={[...constantEntries(structure), CONVERSIONS]} />
         <Passage heading="Assumptions" entries={structure.assumptions} />

@@ -20,8 +20,8 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const selectCanSwipeBack = (state) => Platform.OS === 'ios' && !selectIsPadOpen(state);
 
 export function Navigator() {
-  // Waiting for the settings means that no structure opens in the wrong units.
-  const isLoaded = useSelector((state) => state.settings.isLoaded);
+  // Waiting for these means that no structure opens in the wrong units, or without its work.
+  const isLoaded = useSelector((state) => state.settings.isLoaded && state.drafts.isLoaded);
   const gestureEnabled = useSelector(selectCanSwipeBack);
   if (!isLoaded) return null;
   return (

@@ -6,6 +6,7 @@ export const drawingPaint = (theme) => ({
   pool: { fill: theme.pool },
   tailwater: { fill: theme.tailwater },
   water: { fill: theme.water },
+  drowned: { fill: theme.pool },
   wall: { fill: 'none', stroke: theme.ink, strokeWidth: 2, strokeLinejoin: 'round', strokeLinecap: 'round' },
   channel: { fill: 'none', stroke: theme.ink, strokeWidth: 1 },
   guide: { fill: 'none', stroke: theme.outline, strokeWidth: 0.6, strokeDasharray: '3 3' },

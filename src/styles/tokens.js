@@ -25,6 +25,7 @@ export const type = {
   body: style(font.regular, 15, 21),
   control: style(font.strong, 14, 18),
   unit: style(font.regular, 14, 18),
+  smallStrong: style(font.strong, 12, 16),
   small: style(font.regular, 12, 16),
 };
 

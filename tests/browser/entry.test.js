@@ -32,7 +32,9 @@ userTest('Next after a unit key skips no field', async (user) => {
 
 userTest('after the last field, digits do nothing and backspace goes back to it', async (user) => {
   await user.tap('structure-weirCipolletti');
-  await user.press('25 next 6 unit 7 <');
+  await user.press('25 next 6 unit');
+  assert.ok(await user.find('key-7').isDisabled());
+  await user.press('7 <');
   assert.deepEqual(
     [await user.focusedKey(), ...(await user.values('length', 'head'))],
     ['head', '25.000', '6'],
@@ -58,7 +60,7 @@ userTest('an empty row offers the last answer', async (user) => {
   await user.tap('solve-for-width');
   assert.deepEqual(
     [await user.value('depth'), await user.text('offer-depth')],
-    ['', 'Last answer. Use 3.953 ft'],
+    ['', 'Last result. Use 3.953 ft'],
   );
   await user.tap('offer-depth');
   await user.press('calc');
@@ -72,7 +74,7 @@ userTest('a likely slip is mended in one tap, and the preview follows', async (u
   await user.tap('hint-diameter');
   assert.deepEqual(
     [await user.text('pad-status'), await user.value('flow')],
-    ['Preview: Q = 11.311 cfs, 5077 gpm', ''],
+    ['Preview: Q = 11.311 cfs', ''],
   );
 });
 

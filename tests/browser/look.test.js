@@ -35,6 +35,10 @@ for (const colorScheme of ['light', 'dark']) {
       await user.back();
       await user.solve({ ...HALF_FULL_PIPE, inputs: { ...HALF_FULL_PIPE.inputs, depth: 1.9 } });
       await assertAccessible(user);
+      await user.tap('open-limits');
+      await assertAccessible(user);
+      await user.fill({ maxVelocity: '1 calc' });
+      await assertAccessible(user);
       for (const id of ['open-info', 'open-report', 'open-roughness']) {
         await user.tap(id);
         await assertAccessible(user);
@@ -93,7 +97,7 @@ for (const [name, viewport] of Object.entries({
   );
 
   userTest(
-    `${name} each of five unknowns can be read`,
+    `${name} each of six unknowns can be read`,
     async (user) => {
       await user.tap('structure-rectChannel');
       for (const key of unknownsOf('rectChannel')) {

@@ -28,8 +28,7 @@ async function saveTogether(users, names) {
   await Promise.all(
     users.map(async (user) => {
       await user.page.evaluate((time) => {
-        const find = (id) => document.querySelector(`[data-testid=${id}]`);
-        setTimeout(() => (find('save-as-new') ?? find('save-confirm')).click(), time - Date.now());
+        setTimeout(() => document.querySelector('[data-testid=save-confirm]').click(), time - Date.now());
       }, moment);
       await user.find('save-name').waitFor({ state: 'detached' });
     }),

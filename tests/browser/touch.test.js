@@ -97,3 +97,12 @@ userTest('holding backspace clears the field', async (user) => {
   await touch('touchEnd');
   assert.equal(await user.value('depth'), '');
 });
+
+userTest('a double tap on Next skips no empty row, and two slow taps do', async (user) => {
+  await user.tap('structure-circularPipe');
+  await user.press('1');
+  await (await fingersOf(user)).doubleTap('key-next');
+  assert.equal(await user.focusedKey(), 'diameter');
+  await user.tap('key-next');
+  assert.equal(await user.focusedKey(), 'slope');
+});

@@ -2,10 +2,9 @@
 import fc from 'fast-check';
 import { between, SEEDED } from '../support/arbitraries';
 import { FT } from '../support/conversions';
-import { relativeError, solveUS } from '../support/solving';
+import { near, relativeError, solveUS } from '../support/solving';
 
 const codes = ({ notes }) => notes.map(({ code }) => code);
-const near = (printed) => expect.closeTo(Number(printed), printed.split('.')[1].length);
 
 const box = { width: 4, height: 3, slope: 0.005, n: 0.013 };
 const road = { roadSlope: 0.015, gutterWidth: 2, n: 0.016 };

@@ -12,39 +12,59 @@ const solved = (structureType, solveFor, inputs, choices) =>
 
 describe('sizes', () => {
   const listed = (calculation) =>
-    describeSizes(calculation, 3).rows.map(({ text, isChosen, isOverfull, readings }) =>
+    describeSizes(calculation, 3).rows.map(({ text, isMarked, cells }) =>
       [
-        text + (isChosen ? '✓' : '') + (isOverfull ? '!' : ''),
-        ...readings.map((reading) => reading.text),
+        text + (isMarked ? '*' : ''),
+        ...cells.filter(Boolean).map((cell) => cell.text + (cell.isMissed ? '!' : '')),
       ].join(' '),
     );
 
   test.each([
     ['diameter', storm],
-    ['depth', { ...storm, diameter: 4 }],
-  ])('after %s, the size that does the job stands between its neighbours', (solveFor, inputs) => {
+    ['depth', { ...storm, diameter: 2 }],
+  ])('after %s, the pipe stands between its neighbours', (solveFor, inputs) => {
     expect(listed(solved('circularPipe', solveFor, inputs))).toEqual([
-      '21! 107.1 91.3 5.212',
-      '24✓ 75.0 64.6 5.588',
+      '21 107.1! 91.3 5.212',
+      '24* 75.0 64.6 5.588',
       '27 54.8 52.8 5.634',
+    ]);
+  });
+
+  const names = (calculation) => listed(calculation).map((row) => row.split(' ')[0]);
+
+  test.each([
+    [4, ['42', '48*', '54']],
+    [1.75, ['18', '21*', '24']],
+    [22 / 12, ['21', '22*', '24']],
+    [13, ['144', '156*']],
+  ])('a typed pipe of %s ft is always in its list', (diameter, expected) => {
+    expect(names(solved('circularPipe', 'depth', { ...storm, diameter }))).toEqual(expected);
+  });
+
+  test('a pipe sized for a shallow depth lists sizes round the solved diameter, not the least that carries the flow', () => {
+    // Half full, 12 cfs needs 1.796 × 2^(3/8) = 2.329 ft.
+    expect(names(solved('circularPipe', 'diameter', { ...storm, depthRatio: 0.5 }))).toEqual([
+      '27',
+      '30*',
+      '33',
     ]);
   });
 
   test('one above its peak flow has no depth', () => {
     // 21 in carries 11.204 cfs when full.
-    expect(listed(solved('circularPipe', 'diameter', { ...storm, flow: 14 }))[0]).toBe('21! 125.0');
+    expect(listed(solved('circularPipe', 'diameter', { ...storm, flow: 14 }))[0]).toBe('21 125.0!');
   });
 
   test('an ellipse is a true ellipse on the nominal axes, laid as typed', () => {
     const { fullFlow } = byHand('ellipticalPipe', 'US', { ...storm, rise: 19 / 12, span: 30 / 12, depth: 1 });
     const chosen = (rise, span) => listed(solved('ellipticalPipe', 'depth', { ...storm, rise, span }))[1];
-    expect(chosen(2, 3)).toContain(`19 × 30✓ ${(1200 / fullFlow).toFixed(1)}`);
-    expect(chosen(3, 2)).toContain(`30 × 19✓ ${(1200 / fullFlow).toFixed(1)}`);
+    expect(chosen(19 / 12, 30 / 12)).toContain(`19 × 30* ${(1200 / fullFlow).toFixed(1)}`);
+    expect(chosen(30 / 12, 19 / 12)).toContain(`30 × 19* ${(1200 / fullFlow).toFixed(1)}`);
   });
 
   test('the list has ends, and says which system it is from', () => {
     const sized = (flow) => solved('circularPipe', 'diameter', { ...storm, flow });
-    expect(listed(sized(0.01)).map((row) => row.split(' ')[0])).toEqual(['4✓', '6']);
+    expect(listed(sized(0.01)).map((row) => row.split(' ')[0])).toEqual(['4*', '6']);
     expect(describeSizes(sized(9000), 3).remark).toBe('No standard size is large enough.');
     expect(describeSizes({ ...sized(12), unitSystem: 'SI' }, 3).heading).toBe('Size (US list)');
   });
@@ -56,7 +76,7 @@ describe('a failure', () => {
   test('of a pipe offers the standard size and the slope that carry the flow when full', () => {
     expect(labels(solved('circularPipe', 'depth', { ...storm, diameter: 1.5 }))).toEqual([
       'Use 24 in',
-      'Use a slope of 1.31%',
+      'Use a slope of 0.0131 ft/ft',
     ]);
   });
 
@@ -147,7 +167,7 @@ describe('a failure', () => {
           const calculation = solved(structureType, solveFor, { ...inputs, flow }, choices);
           fc.pre(calculation.result.status === 'failed');
           const { detail, advice, fixes } = describeFailure(calculation, 3);
-          expect(advice ?? fixes[0].label).toMatch(/^(To solve it, (raise|lower) the|Use) /);
+          expect(fixes[0]?.label ?? advice).toMatch(/^(To solve it, (raise|lower) the|Use) /);
           expect(detail).not.toMatch(/undefined|NaN|\de[-+]/);
         },
       ),

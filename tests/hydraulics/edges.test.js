@@ -94,7 +94,9 @@ describe('sizing a pipe', () => {
     ['US', 3.01, 3.5],
     ['US', 12.01, undefined],
     ['SI', 0.31, 0.375],
-    ['SI', 0.91, 1.05],
+    ['SI', 0.21, 0.225],
+    ['SI', 0.91, 0.975],
+    ['SI', 1.06, 1.2],
     ['SI', 3.6, 3.6],
   ])('in %s, a diameter of %s takes size %s', (system, diameter, size) => {
     const { flow } = byHand('circularPipe', system, { ...storm, diameter, depth: diameter });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { FAMILIES, solve, structureOf, STRUCTURES } from '../../src/hydraulics';
-import { between, KNOWN, SEEDED, VARIANTS } from '../support/arbitraries';
+import { between, DETAILED, KNOWN, SEEDED, VARIANTS } from '../support/arbitraries';
 import { siToUS } from '../support/conversions';
 import { ALL_CALCULATIONS, hide, STRUCTURE_TYPES, unknownsOf } from '../support/examples';
 import { byHand, criticalByHand } from '../support/handFormulas';
@@ -16,15 +16,19 @@ function expectOutputs(actual, expected, tolerance) {
   expect(misses).toEqual([]);
 }
 
-test('there are 8 families, 14 structures and 48 calculations', () => {
-  expect([FAMILIES.length, STRUCTURES.length, ALL_CALCULATIONS.length]).toEqual([8, 14, 48]);
+test('there are 8 families, 14 structures and 62 calculations', () => {
+  expect([FAMILIES.length, STRUCTURES.length, ALL_CALCULATIONS.length]).toEqual([8, 14, 62]);
   for (const { type, unknowns } of STRUCTURES) expect(Object.keys(unknowns)).toEqual(unknownsOf(type));
 });
 
 const everyUnknown = (variants) =>
   variants.flatMap((variant) =>
-    unknownsOf(variant.structureType).map((solveFor) => ({ ...variant, solveFor })),
+    unknownsOf(variant.structureType)
+      .filter((solveFor) => solveFor !== 'coefficient' || !/breadth|crestHeight/.test(variant.detail))
+      .map((solveFor) => ({ detail: '', ...variant, solveFor })),
   );
+
+const ALL = [...VARIANTS, ...DETAILED];
 
 // A box's height is not found from the depth in it, and has a test of its own.
 const isBoxHeight = ({ choices, solveFor }) => choices.top === 'closed' && solveFor === 'height';
@@ -34,10 +38,14 @@ function expectRecovered({ structureType, choices, known: arbitrary, solveFor },
   check(arbitrary, unitSystem, (known, system) => {
     const { flow, ...geometry } = byHand(structureType, system, known, choices);
     fc.pre(flow < 1e6);
+    // Where its rim controls, a horizontal opening passes the same flow at any greater Cd.
+    const withGreaterCd = () =>
+      byHand(structureType, system, { ...known, coefficient: known.coefficient * 1.001 }, choices);
+    fc.pre(solveFor !== 'coefficient' || withGreaterCd().flow > flow * 1.0009);
     const { inputs, answer } = hide(structureType, solveFor, { ...known, flow });
     const restated = { ...inputs, ...restate({ ...known, ...geometry }) };
     const { outputs } = solveIn(system, structureType, solveFor, restated, choices);
-    const stoodFor = Object.keys(inputs).filter((key) => restated[key] === undefined);
+    const stoodFor = Object.keys(inputs).filter((key) => inputs[key] && restated[key] === undefined);
     expectOutputs(
       outputs,
       { [solveFor]: answer, ...Object.fromEntries(stoodFor.map((key) => [key, inputs[key]])) },
@@ -47,13 +55,14 @@ function expectRecovered({ structureType, choices, known: arbitrary, solveFor },
   });
 }
 
-test.each(everyUnknown(VARIANTS).filter((variant) => !isBoxHeight(variant)))(
-  '$structureType $choices: a hidden $solveFor comes back',
+test.each(everyUnknown(ALL).filter((variant) => !isBoxHeight(variant)))(
+  '$structureType $choices $detail: a hidden $solveFor comes back',
   (variant) => expectRecovered(variant),
 );
 
 const isClosed = ({ structureType, choices }) => structureType.endsWith('Pipe') || choices.top === 'closed';
-const isManning = ({ structureType, solveFor }) => /Pipe|Channel/.test(structureType) && solveFor === 'slope';
+const isManning = ({ structureType, solveFor }) =>
+  /Pipe|Channel/.test(structureType) && ['slope', 'n'].includes(solveFor);
 const isComposite = ({ structureType }) => structureType === 'gutterComposite';
 
 const percentFull = ({ depthRatio }) => ({ depth: undefined, depthRatio });
@@ -64,7 +73,7 @@ function depression({ gutterSlope, crossSlope, gutterWidth }) {
   return { gutterSlope: undefined, depression: (gutterSlope - crossSlope) * gutterWidth };
 }
 
-describe.each([
+const STAND_INS = [
   ['percent full', isClosed, ['depth', 'height'], [percentFull]],
   ['a depression', isComposite, [], [depression]],
   [
@@ -88,14 +97,53 @@ describe.each([
     [],
     [velocityForFlow, percentFull],
   ],
-])('given %s', (name, applies, notFor, swaps) => {
-  test.each(
-    everyUnknown(VARIANTS).filter((variant) => applies(variant) && !notFor.includes(variant.solveFor)),
-  )('$structureType $choices: a hidden $solveFor comes back', (variant) =>
+];
+
+/** A refusal's limit solves, and a flow just beyond it fails on the same side. Where it has none, no flow solves. */
+function expectTrueRefusals({ structureType, choices, known: arbitrary, solveFor }, restate = () => ({})) {
+  check(arbitrary, between(1e-9, 1e6), between(0.02, 50), (known, flow, haste) => {
+    const geometry = byHand(structureType, 'SI', known, choices);
+    const inputs = {
+      ...known,
+      ...restate({ ...known, ...geometry, velocity: Math.min(geometry.velocity * haste, 1e3) }),
+    };
+    const at = (trial) => solveIn('SI', structureType, solveFor, { ...inputs, flow: trial }, choices);
+    const { status, errorCode, limit, limitSide } = at(flow);
+    fc.pre(errorCode !== 'invalid-input');
+    expect(errorCode ?? status).toMatch(/^(solved|no-solution)$/);
+    if (status === 'solved' || limit > 9e5) return;
+    if (limitSide === 'neither') {
+      const flows = Array.from({ length: 60 }, (_, index) => 10 ** (index / 4 - 9));
+      expect(flows.filter((trial) => at(trial).status === 'solved')).toEqual([]);
+      return;
+    }
+    const outward = limitSide === 'most' ? 1.001 : 0.999;
+    expect([flow > limit, at(limit).status, at(limit * outward).limitSide]).toEqual([
+      limitSide === 'most',
+      'solved',
+      limitSide,
+    ]);
+  });
+}
+
+describe.each(STAND_INS)('given %s', (name, applies, notFor, swaps) => {
+  const variants = everyUnknown(ALL).filter(
+    (variant) => applies(variant) && !notFor.includes(variant.solveFor),
+  );
+  const swapped = (values) => Object.assign({}, ...swaps.map((swap) => swap(values)));
+
+  if (!swaps.includes(velocityForFlow)) {
+    test.each(variants.filter(({ solveFor }) => solveFor !== 'flow'))(
+      '$structureType $choices $detail: a refusal of $solveFor names its true side and limit',
+      (variant) => expectTrueRefusals(variant, swapped),
+    );
+  }
+
+  test.each(variants)('$structureType $choices $detail: a hidden $solveFor comes back', (variant) =>
     expectRecovered(variant, (values) => {
       // Every slot taller than the water passes the same flow.
       fc.pre(variant.solveFor !== 'height' || values.depth > values.height);
-      return Object.assign({}, ...swaps.map((swap) => swap(values)));
+      return swapped(values);
     }),
   );
 });
@@ -132,20 +180,25 @@ test.each(['circularPipe', 'ellipticalPipe', 'trapChannel', 'vChannel'])(
   },
 );
 
-test.each(everyUnknown(VARIANTS).filter(({ solveFor }) => solveFor !== 'flow'))(
-  '$structureType $choices: a refusal of $solveFor names its true side and limit',
+test.each(everyUnknown(ALL).filter(({ solveFor }) => solveFor !== 'flow'))(
+  '$structureType $choices $detail: a refusal of $solveFor names its true side and limit',
+  (variant) => expectTrueRefusals(variant),
+);
+
+test.each(everyUnknown(ALL).filter(({ solveFor }) => !['flow', 'height'].includes(solveFor)))(
+  '$structureType $choices $detail: flow moves one way with $solveFor',
   ({ structureType, choices, known: arbitrary, solveFor }) => {
-    check(arbitrary, between(1e-9, 1e6), (known, flow) => {
-      const at = (trial) => solveIn('SI', structureType, solveFor, { ...known, flow: trial }, choices);
-      const { status, errorCode, limit, limitSide } = at(flow);
-      expect(errorCode ?? status).toMatch(/^(solved|no-solution)$/);
-      if (status === 'solved' || limit > 9e5) return;
-      const outward = limitSide === 'most' ? 1.001 : 0.999;
-      expect([flow > limit, at(limit).status, at(limit * outward).limitSide]).toEqual([
-        limitSide === 'most',
-        'solved',
-        limitSide,
-      ]);
+    check(arbitrary, between(1.0001, 1.3), (known, factor) => {
+      // A pipe's depth is kept under its peak by lowering it. Anything else rises, as far as it may.
+      const step = solveFor === 'depth' ? 1 / factor : factor;
+      const shift = Math.abs(known[solveFor]) * (step - 1);
+      const [before, after] = [0, shift].map(
+        (by) =>
+          solveIn('SI', structureType, 'flow', { ...known, [solveFor]: known[solveFor] + by }, choices)
+            .outputs?.flow,
+      );
+      fc.pre(before > 0 && after > 0);
+      expect((after / before - 1) * (['n', 'depth'].includes(solveFor) ? -1 : 1)).toBeGreaterThan(-1e-12);
     });
   },
 );

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findRoot } from '../../src/hydraulics/solving/rootFinder';
+import { findRoot } from '../../src/hydraulics/numerics/rootFinder';
 import { between, SEEDED } from '../support/arbitraries';
 import { relativeError } from '../support/solving';
 
@@ -24,4 +24,8 @@ test.each([
 
 test('a curve with no value inside the bracket does not converge', () => {
   expect(findRoot((x) => (x === 1 || x === 9 ? x : NaN), 3, 1, 9)).toBeNaN();
+});
+
+test.each([0.5, 10])('a target of %s, which the bracket does not hold, has no root', (target) => {
+  expect([findRoot((x) => x, target, 1, 9), findRoot((x) => 9 / x, target, 1, 9)]).toEqual([NaN, NaN]);
 });

@@ -7,6 +7,7 @@ import {
   formatNumber,
   rangeText,
   structureOf,
+  variableOf,
 } from '../../src/hydraulics';
 import { formatBrief, formatLimit } from '../../src/hydraulics/wording/numbers';
 import { between, SEEDED } from '../support/arbitraries';
@@ -66,16 +67,16 @@ describe('results in words', () => {
     // 1.0757 × 22.6224 cfs, at 0.938 × 2 ft.
     const tooMuch = pipe('depth', { diameter: 2, flow: 50 });
     expect(describeFailure(tooMuch, 2).detail).toBe(
-      'The most it can carry is 24.33 cfs, with the normal depth at 1.87 ft.',
+      'Flowing full it carries 22.62 cfs. The most it can carry is 24.33 cfs, with the normal depth at 1.87 ft.',
     );
     expect(describeFailure(inSI(tooMuch), 3).detail).toBe(
-      'The most it can carry is 0.689 m³/s, with the normal depth at 0.571 m.',
+      'Flowing full it carries 0.641 m³/s. The most it can carry is 0.689 m³/s, with the normal depth at 0.571 m.',
     );
   });
 
   const bed = { slope: 0.01, n: 0.02 };
   test.each([
-    ['circularPipe', 'slope', { ...bed, flow: 900, depth: 1, diameter: 2 }, 'the slope at 100 %'],
+    ['circularPipe', 'slope', { ...bed, flow: 900, depth: 1, diameter: 2 }, 'the slope at 1 ft/ft'],
     [
       'circularPipe',
       'diameter',
@@ -99,7 +100,7 @@ describe('results in words', () => {
 
   test.each([
     [{ flow: 12 }, 'Sized flowing full'],
-    [{ flow: 12, depthRatio: 0.8 }, 'Sized flowing 80% full'],
+    [{ flow: 12, depthRatio: 0.8 }, 'Sized for 80 % full'],
     [{ flow: 12, depth: 1 }, 'Sized for a depth of 1.000 ft'],
   ])('a pipe sized from %j says so', (inputs, basis) => {
     expect(describeAnswer(pipe('diameter', inputs), 3).remarks[0]).toBe(basis);
@@ -129,6 +130,9 @@ describe('results in words', () => {
     const [flow, area] = structureOf('orificeGeneric').variables;
     expect([0.002, 8.491359].map((value) => reader.read(area, value).second)).toEqual(['2000 mm²', '']);
     expect(rangeText(flow, reader)).toBe('more than 0');
+    const inFeet = createReader({ unitSystem: 'US', decimals: 3 });
+    const spread = variableOf(structureOf('gutterUniform'), 'spread');
+    expect([inFeet.read(spread, 0.9).second, inFeet.read(flow, 0.943).second]).toEqual(['', '']);
   });
 
   test.each([

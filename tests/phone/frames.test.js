@@ -43,6 +43,19 @@ const TOUR = {
     await user.fill({ flow: 8 });
     await user.tap('key-calc');
   },
+  limits: (user) => user.tap('open-limits'),
+  async missed(user) {
+    await user.press('18 unit 50 next 9 calc');
+    await user.tap('units-SI');
+    await user.tap('key-calc');
+  },
+  async detailed(user) {
+    await user.tap('units-US');
+    await user.back();
+    await user.solve({ structureType: 'weirRect', solveFor: 'flow', inputs: { length: 4, head: 1 } });
+    await user.tap('add-tailwater');
+    await user.press('.5 calc');
+  },
   async failed(user) {
     await user.back();
     await user.solve({

@@ -1,7 +1,10 @@
-import { buildRating, ratingCsv, shareRating } from '../../src/services/rating';
+import { buildRating, ratingCsv, shareRating } from '../../src/services/tables/rating';
+import { halfFullPipe, openCalculator } from '../support/calculator';
 import { ALL_CALCULATIONS, example } from '../support/examples';
 import { byHand } from '../support/handFormulas';
 import { solvedCalculation } from '../support/solving';
+
+beforeEach(resetDevice);
 
 const ratingFor = (request) => buildRating(solvedCalculation(request), 5);
 
@@ -48,4 +51,37 @@ test('its CSV has one header row with units, in the system on screen', async () 
   ]);
   await shareRating(calculation, rating);
   expect(device.sharedFiles).toEqual([{ name: 'V-notch-weir-rating.csv', text: ratingCsv(rating) }]);
+});
+
+test('it is in the rows’ units', () => {
+  const notch = openCalculator('weirVNotch', 'head')
+    .press('30 unit 90')
+    .solveFor('flow')
+    .press('3 unit calc');
+  const { headings, point } = buildRating(notch.calculation(), 3);
+  expect([headings.slice(0, 2), point]).toEqual([
+    ['Head H (in)', 'Flow Q (gpm)'],
+    [expect.closeTo(3, 9), expect.closeTo(34.8, 1)],
+  ]);
+});
+
+test('it starts at the tailwater, and its coefficient follows the head', () => {
+  const [choices, inputs] = [{ crest: 'broad' }, { length: 20, head: 1.5, breadth: 1, tailwater: 0.55 }];
+  const [first, ...others] = ratingFor({ structureType: 'weirRect', choices, solveFor: 'flow', inputs }).rows;
+  expect(first.slice(0, 2).map(Number)).toEqual([0.55, 0]);
+  for (const [head, flow] of others)
+    expect(Number(flow)).toBeCloseTo(
+      byHand('weirRect', 'US', { ...inputs, head: Number(head) }, choices).flow,
+      4,
+    );
+});
+
+test('its file takes a record’s name only while it has that record’s numbers', async () => {
+  const pipe = halfFullPipe();
+  const share = () => shareRating(pipe.calculation(), buildRating(pipe.calculation(), 3));
+  await pipe.save('P-1');
+  await share();
+  pipe.fill({ diameter: '3 calc' });
+  await share();
+  expect(device.sharedFiles.map(({ name }) => name)).toEqual(['P-1-rating.csv', 'Circular-pipe-rating.csv']);
 });

@@ -54,8 +54,24 @@ describe('Next', () => {
     expect(weir.press('< 2 base-unit').shown('length', 'head')).toEqual(['25.000 ft', '2.000 ft']);
   });
 
-  test('onto a filled row leaves backspace to that row', () => {
-    expect(halfFullPipe().at('slope').press('2 next <').shown('slope', 'n')).toEqual(['2 %', '0.01']);
+  test.each(['2 next', '2 unit', '2 unit next', '2 tab'])(
+    'after %s, backspace empties the filled row that it landed on',
+    (keys) => {
+      const pipe = halfFullPipe().at('slope').press(`${keys} <`);
+      expect([...pipe.shown('slope', 'n'), pipe.row('n').offer]).toEqual(['2 %', '', 'Use 0.013']);
+    },
+  );
+
+  test('tapped twice, skips no empty row, though it passes a filled one', () => {
+    const pipe = openCalculator('circularPipe').press('1 next nextAgain 2 unit next nextAgain 1');
+    expect(pipe.shown('diameter', 'slope')).toEqual(['2 in', '1 ft/ft']);
+    expect(halfFullPipe().at('depth').press('next nextAgain').focusedKey()).toBe('slope');
+  });
+
+  test('after the last field turns the digit keys off, and leaves backspace to go back', () => {
+    const weir = openCalculator('weirCipolletti').press('25 next 6');
+    expect(weir.pad().takesDigits).toBe(true);
+    expect(weir.press('unit').pad()).toMatchObject({ takesDigits: false, takesBackspace: true });
   });
 });
 
@@ -73,6 +89,7 @@ describe('unit keys', () => {
     ['US', 'flow', '60 unit', 0.003785411784],
     ['US', 'flow', '8.64 mgd', 0.3785411784],
     ['SI', 'flow', '20 unit', 0.02],
+    ['SI', 'slope', '200 one-in', 0.005],
   ])('in %s read a %s of %s', (system, key, keys, value) => {
     const pipe = openCalculator('circularPipe', 'depth').units(system).at(key).press(keys);
     expect(pipe.calculation().entries[key].value).toBeCloseTo(value, 14);
@@ -102,9 +119,9 @@ describe('unit keys', () => {
     expect(pipe.row('flow').remark).toBe('Flowing full');
   });
 
-  test('of a stand-in are its own, and one back', () => {
+  test('of a stand-in are its own, and its variable’s', () => {
     const gutter = openCalculator('gutterUniform').fill({ spread: '3 as-depth' }).at('spread');
-    expect(labels(gutter)).toBe('ft spread | ft at curb | in at curb');
+    expect(labels(gutter)).toBe('ft spread | in spread | in at curb | ft at curb');
     expect(gutter.press('.2 base-unit').row('spread')).toMatchObject({
       title: 'Depth at curb d',
       text: '0.200',
@@ -113,6 +130,26 @@ describe('unit keys', () => {
       title: 'Spread T',
       text: '8.000',
     });
+  });
+
+  test('of a row that holds a velocity are still the flow’s', () => {
+    const pipe = openCalculator('circularPipe', 'slope').press('2 as-velocity').at('flow');
+    expect(labels(pipe)).toBe('cfs | gpm | MGD | ft/s');
+    expect(pipe.press('500 unit').shown('flow')).toEqual(['500 gpm']);
+  });
+
+  test('light the one that a bare number would be read in', () => {
+    const lit = (calculator) =>
+      calculator
+        .pad()
+        .unitKeys.filter(({ isLit }) => isLit)
+        .map(({ label }) => label);
+    const pipe = openCalculator('circularPipe');
+    expect([
+      lit(pipe),
+      lit(pipe.press('6 unit').at('depth')),
+      lit(pipe.press('50 as-depthRatio').at('depth')),
+    ]).toEqual([['ft'], ['in'], ['% full']]);
   });
 
   test('offer velocity to only one row', () => {
@@ -125,7 +162,7 @@ describe('unit keys', () => {
 
   test('into a stand-in keep their place once it holds the row', () => {
     const orifice = openCalculator('orificeCircular').press('6 unit 3 as-depth').at('head');
-    expect(labels(orifice)).toBe('ft head | in above invert | ft above invert');
+    expect(labels(orifice)).toBe('ft head | in head | ft above invert | in above invert');
   });
 
   test('are joined by ± only where a value may be below 0', () => {
@@ -141,8 +178,62 @@ describe('a row keeps its unit', () => {
   test.each([
     ['for a number typed over it', '6 next', '6 in'],
     ['after backspacing to nothing', '<< 9 next', '9 in'],
-    ['until it is left empty', '<< next', 'ft'],
+    ['when it is left empty', '<< next', 'in'],
   ])('%s', (name, keys, shown) => expect(pipe().press(keys).shown('depth')).toEqual([shown]));
+
+  test('when it is solved for, and is answered in it', () => {
+    const sewer = halfFullPipe().solveFor('depth').press('1.2 mgd').solveFor('flow').press('calc');
+    // 11.311 cfs × 0.646317.
+    expect(sewer.row('flow')).toMatchObject({ text: '7.311', unit: 'MGD', second: '11.311 cfs' });
+    expect(
+      sewer.solveFor('slope').press('3 calc').solveFor('depth').fill({ slope: '.08' }).shown('flow', 'slope'),
+    ).toEqual(['3 MGD', '0.08 %']);
+  });
+
+  test('through a size, and in a failure and its fixes', () => {
+    const sized = halfFullPipe()
+      .fill({ diameter: '18 unit' })
+      .solveFor('diameter')
+      .press('5000 unit')
+      .act('sizeForFullChosen');
+    expect(sized.act('sizeChosen', { diameter: 0.3048 }).shown('diameter')).toEqual(['12 in']);
+    const { detail, fixes } = sized.outcome().failure;
+    expect([detail, fixes[1].label]).toEqual([
+      expect.stringMatching(/ gpm\. .* gpm, .* 0\.938 ft/),
+      expect.stringMatching(/ %$/),
+    ]);
+  });
+
+  test('as 1 in N, which a fix rounds to the steeper side and the toggle makes percent', () => {
+    // 300 mm carries 96.70 L/s full at 1 in 100, so 70 L/s needs 1 in 190.8.
+    const pipe = openCalculator('circularPipe', 'depth')
+      .units('SI')
+      .press('70 unit 300 unit 400 one-in .013 calc');
+    expect(pipe.outcome().failure.fixes[1].label).toBe('Use a slope of 1 in 190');
+    expect([...pipe.units('US').shown('slope'), ...pipe.units('SI').shown('slope')]).toEqual([
+      '0.25 %',
+      '400 1 in',
+    ]);
+    expect(pipe.fill({ slope: '0 next' }).row('slope').role).toBe('invalid');
+  });
+
+  test('as MGD, which the toggle makes L/s and back', () => {
+    const pipe = openCalculator('circularPipe', 'depth').press('1.20 mgd');
+    expect([...pipe.units('SI').shown('flow'), ...pipe.units('US').shown('flow')]).toEqual([
+      '52.575 L/s',
+      '1.20 MGD',
+    ]);
+  });
+
+  test('for its own variable while a stand-in has the row', () => {
+    const gutter = openCalculator('gutterUniform').fill({ spread: '96 unit' }).fill({ spread: '3 as-depth' });
+    expect(gutter.fill({ spread: 'clear next' }).row('spread')).toMatchObject({
+      title: 'Spread T',
+      unit: 'in',
+    });
+  });
+
+  test('until Clear', () => expect(pipe().act('clearPressed').shown('depth')).toEqual(['ft']));
 
   test('through Full', () => {
     const full = pipe().press('full');

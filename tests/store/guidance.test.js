@@ -1,4 +1,8 @@
 // Red fields, hints and the status line.
+import { planOf } from '../../src/hydraulics';
+import designCases from '../fixtures/design-cases.json';
+import detailCases from '../fixtures/detail-cases.json';
+import publishedCases from '../fixtures/published-cases.json';
 import { halfFullPipe, openCalculator } from '../support/calculator';
 import { ALL_CALCULATIONS } from '../support/examples';
 
@@ -67,6 +71,16 @@ describe('a hint', () => {
     ['US', 'weirRect', 'coefficient', '.62', '3.32'],
     // 2.5 / ((8/15) × √(2 × 32.174)).
     ['US', 'weirVNotch', 'coefficient', '2.5', '0.584'],
+    // HEC-22's: 0.41 × √(2 × 32.174), and 0.31 × 15/8.
+    ['US', 'weirRect', 'coefficient', '.41', '3.29'],
+    ['SI', 'weirRect', 'coefficient', '.41', '1.82'],
+    ['US', 'weirVNotch', 'coefficient', '.31', '0.581'],
+    ['US', 'weirRect', 'coefficient', '33.3', '3.33'],
+    ['US', 'weirRect', 'coefficient', '.333', '3.33'],
+    ['US', 'weirVNotch', 'head', '4 base-unit', '4 in'],
+    ['US', 'circularPipe', 'minDiameter', '18', '18 in'],
+    ['US', 'circularPipe', 'maxDepthRatio', '.8', '80 %'],
+    ['US', 'gutterUniform', 'maxDepth', '6', '6 in'],
     ['US', 'gutterUniform', 'crossSlope', '.2', '0.2 %'],
     ['SI', 'weirVNotch', 'head', '102', '102 mm'],
     ['US', 'orificeCircular', 'diameter', '6', '6 in'],
@@ -110,12 +124,57 @@ describe('a hint', () => {
   test('is repeated by the status line after Calc', () => {
     expect(halfFullPipe().fill({ n: '.13 calc' }).status()).toMatchObject({
       fieldKey: 'n',
-      text: 'Manning’s n may be a slip',
+      text: 'Check Manning’s n: it may be a slip',
     });
   });
 
-  test('does not ask about a unit that was named', () => {
-    expect(halfFullPipe().fill({ diameter: '12 base-unit' }).row('diameter').hint).toBeUndefined();
+  test('makes the preview a caution', () => {
+    expect(halfFullPipe().fill({ diameter: '24 next' }).status()).toMatchObject({
+      tone: 'caution',
+      text: expect.stringMatching(/^Check the diameter\. Preview: Q = /),
+    });
+  });
+
+  test('outlasts the toggle, and can be taken after it', () => {
+    const pipe = halfFullPipe().fill({ diameter: '24 next' }).units('SI');
+    expect(pipe.row('diameter').hint).toBe('Use 24 in');
+    expect(pipe.act('hintTaken', 'diameter').shown('diameter')).toEqual(['609.6 mm']);
+  });
+
+  test('reads a coefficient by its crest and its angle', () => {
+    // 0.33 × √(2 × 32.174), and 1.43 / ((8/15) × √(2 × 32.174) × tan 30°).
+    const broad = openCalculator('weirRect').choose({ crest: 'broad' }).fill({ coefficient: '.33 next' });
+    const notch = openCalculator('weirVNotch').fill({ angle: 60, coefficient: '1.43 next' });
+    expect([broad, notch].map((weir) => weir.row('coefficient').hint)).toEqual(['Use 2.65', 'Use 0.579']);
+  });
+
+  test('reads 200 as 1 in 200', () => {
+    expect(halfFullPipe().units('SI').fill({ slope: '200 next' }).row('slope').hint).toBe('Use 1 in 200');
+  });
+
+  test('is given for under 3% of the published cases', () => {
+    const cases = [...publishedCases, ...designCases, ...detailCases];
+    const hinted = cases.filter(({ structureType, choices = {}, solveFor, unitSystem, inputs }) => {
+      const calculator = openCalculator(structureType, solveFor).units(unitSystem).choose(choices);
+      for (const [key, value] of Object.entries(inputs)) {
+        const { key: row } = planOf(calculator.calculation()).inputFields.find(
+          ({ quantities }) =>
+            quantities.some((quantity) => quantity.key === key) &&
+            !calculator.calculation().entries[quantities[0].key],
+        );
+        const isCurbDepth = structureType.startsWith('gutter') && key === 'depth';
+        const digits = Number((value * (/ratio/i.test(key) ? 100 : 1)).toPrecision(6));
+        if (isCurbDepth) calculator.fill({ [row]: '1 as-depth' }).fill({ [row]: `${digits} base-unit` });
+        else calculator.fill({ [row]: `${digits} ${row === key ? 'next' : `as-${key}`}` });
+      }
+      expect(calculator.press('calc').calculation().result.status).toBe('solved');
+      return calculator.status().text !== '';
+    });
+    expect(hinted.map(({ id }) => id).slice(Math.floor(0.03 * cases.length))).toEqual([]);
+  });
+
+  test('is not given for a gutter’s 40 cfs', () => {
+    expect(openCalculator('gutterUniform', 'spread').press('40 next').row('flow').hint).toBeUndefined();
   });
 
   test.each(ALL_CALCULATIONS)(

@@ -1,6 +1,6 @@
 import { calculatorEvents as events } from '../../src/store/calculator/slice';
 import { deleteRecord, selectNewestFirst } from '../../src/store/savedSlice';
-import { calculatorOf, halfFullPipe, launch, openCalculator } from '../support/calculator';
+import { calculatorOf, halfFullPipe, launch, openCalculator, restart } from '../support/calculator';
 import { ALL_CALCULATIONS } from '../support/examples';
 
 const LIST = 'hydraulic-calculator/v1/calculations';
@@ -29,6 +29,74 @@ test.each(ALL_CALCULATIONS)(
     expect(calculator.calculation()).toEqual(before);
   },
 );
+
+test.each([
+  ['a flow that is too small', () => openCalculator('weirVNotch', 'angle').press('.01 next 1 calc')],
+  [
+    'limits, a miss and an answer in its own unit',
+    () => halfFullPipe().solveFor('depth').press('5 mgd').fill({ depth: 1, maxVelocity: '3 calc' }),
+  ],
+  [
+    'details',
+    () =>
+      openCalculator('weirRect')
+        .choose({ contractions: 'two' })
+        .choose({ crest: 'broad' })
+        .press('20 next 1')
+        .act('detailOpened', 'breadth')
+        .press('10')
+        .fill({ tailwater: '11 unit calc' }),
+  ],
+  [
+    'a percent full that sized the pipe',
+    () =>
+      openCalculator('circularPipe', 'diameter')
+        .press('12 next .5 unit .013')
+        .fill({ depth: '50 as-depthRatio calc' })
+        .act('sizeChosen', { diameter: 0.6096 }),
+  ],
+])('%s reopens reading the same', async (name, start) => {
+  const calculator = start();
+  const reading = () => {
+    const { solved, failure } = calculator.outcome();
+    const rows = calculator.rows().map(({ title, text, unit }) => [title, text, unit]);
+    return [rows, failure, solved?.verdict, solved?.outputs, calculator.calculation().choices];
+  };
+  await calculator.save('A');
+  const before = reading();
+  calculator.act('recordOpened', JSON.parse(device.storage.get(LIST))[0]);
+  expect(reading()).toEqual(before);
+});
+
+describe('Home’s calculator drops its record', () => {
+  const home = (store) => openCalculator('circularPipe', undefined, store);
+
+  test('when that is changed from Saved, and keeps its own numbers', async () => {
+    const pipe = halfFullPipe(await launch());
+    const { record } = await pipe.save('P-1');
+    await pipe.act('recordOpened', record).fill({ diameter: '3 calc' }).save('P-1', { notes: 'Larger' });
+    expect([home(pipe.store).calculation().record, ...pipe.shown('diameter')]).toEqual([null, '2.000 ft']);
+  });
+
+  test('when that is deleted, here or in another tab', async () => {
+    const pipe = halfFullPipe(await launch());
+    const { record } = await pipe.save('P-1');
+    await (await launch()).dispatch(deleteRecord(record));
+    home(pipe.store);
+    await launch();
+    expect(pipe.calculation().record).toBeNull();
+  });
+
+  test('at the first edit after a restart', async () => {
+    const pipe = halfFullPipe(await launch());
+    await pipe.save('P-1');
+    const later = home(await restart(pipe));
+    expect([later.calculation().record.name, later.fill({ depth: 0.5 }).calculation().record]).toEqual([
+      'P-1',
+      null,
+    ]);
+  });
+});
 
 test('saving again overwrites, and Save as new copies', async () => {
   const pipe = halfFullPipe();
@@ -88,7 +156,7 @@ test('a save that ends after the user has moved on is not tied to the new calcul
 test('reopening a record leaves the structure’s own entries alone', async () => {
   const pipe = halfFullPipe();
   const { record } = await pipe.save('First');
-  pipe.at('diameter').press('3');
+  pipe.at('diameter').press('3').act('calculatorLeft');
   pipe.store.dispatch(events.recordOpened(record));
   expect(openCalculator('circularPipe', undefined, pipe.store).row('diameter').text).toBe('3.000');
 });

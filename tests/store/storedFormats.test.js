@@ -1,9 +1,8 @@
 // What any release saved opens whole.
-import { buildRating } from '../../src/services/rating';
+import { buildRating } from '../../src/services/tables/rating';
 import { outcomeOf } from '../../src/services/records/record';
 import { reportHtml } from '../../src/services/report/pdf/reportHtml';
 import { buildReport } from '../../src/services/report/reportModel';
-import { selectRestorable } from '../../src/store/draftsSlice';
 import { selectSettings } from '../../src/store/settingsSlice';
 import moreV1 from '../fixtures/stored-v1-more.json';
 import storedV1 from '../fixtures/stored-v1.json';
@@ -83,11 +82,32 @@ test('a version 1 orifice at a low head keeps its number, opens as submerged, an
   expect((await reopen(moreV1, 'Covered')).calculation().choices).toEqual({ opening: 'wall' });
 });
 
-test('a version 2 draft can be restored', async () => {
+test('a version 2 draft opens, and moves to a key of its own', async () => {
   const ditch = openCalculator('vChannel', undefined, await launchWith(storedV2));
-  expect(ditch.act('draftRestored', selectRestorable(ditch.store.getState())).shown('depth')).toEqual([
-    '9 in',
-  ]);
+  expect(ditch.shown('depth')).toEqual(['9 in']);
+  expect(
+    openCalculator('vChannel', undefined, await launch())
+      .fill({ depth: 'clear next' })
+      .shown('depth'),
+  ).toEqual(['in']);
+  expect(device.storage.get('hydraulic-calculator/v1/drafts')).toBe('{}');
+});
+
+test('a version 2 record’s edits can be restored', async () => {
+  const [record] = storedV2[LIST];
+  const edits = { ...record, entries: { angle: { quantity: 'angle', unit: 'deg', text: '60', value: 60 } } };
+  const { structureType, choices, solveFor, unitSystem, entries } = edits;
+  const drafts = { [`record/${record.id}`]: { structureType, choices, solveFor, unitSystem, entries } };
+  const notch = await reopen({ ...storedV2, 'hydraulic-calculator/v1/drafts': drafts }, record.name);
+  expect(notch.act('editsRestored').shown('angle')).toEqual(['60.000 deg']);
+});
+
+test('a size saved before 225 mm was listed stays that size until Calc', async () => {
+  const pipe = openCalculator('circularPipe', 'diameter').units('SI').press('25 unit .003056 next .012 calc');
+  const { record } = await pipe.save('Sewer');
+  const marked = () => pipe.outcome().solved.sizes.rows.find(({ isMarked }) => isMarked).id;
+  pipe.act('recordOpened', { ...record, outputs: { ...record.outputs, standardDiameter: 0.25 } });
+  expect([marked(), pipe.press('calc') && marked()]).toEqual(['250', '225']);
 });
 
 test('a record that lacks one of today’s variables, or has a retired note, is not damaged', async () => {

@@ -16,7 +16,7 @@ test('browsing the unknowns changes no entry', () => {
 });
 
 test('a depression holds when the cross slope is the unknown, and can be typed first of all', () => {
-  expect(depressedGutter().solveFor('crossSlope').press('8 calc').row('crossSlope').second).toBe('2.73 %');
+  expect(depressedGutter().solveFor('crossSlope').press('8 calc').shown('crossSlope')).toEqual(['2.735 %']);
   const empty = openCalculator('gutterComposite').fill({ gutterSlope: '2 as-depression' });
   expect(empty.row('gutterSlope')).toMatchObject({
     title: 'Depression a',

@@ -12,8 +12,8 @@ const banks = { leftSlope: between(0.1, 20), rightSlope: fc.oneof(fc.constant(0)
 const road = { crossSlope: between(0.005, 0.1), roadSlope: bed.slope, n: bed.n };
 const head = between(0.005, 10);
 const coefficient = between(0.3, 0.99);
-// Below the peak of any of these pipes, where the depth is the one that the solver returns.
-const fill = between(0.001, 0.88);
+// Up to the peak, past which the solver returns the lower depth. A circle's is at 0.938, and a tall ellipse's above 0.92.
+const fillUpTo = (peak) => fc.oneof(between(0.001, 0.8), between(0.8, peak));
 
 const derived = (shape, derive) => fc.record(shape).map(derive);
 
@@ -26,12 +26,12 @@ const inWall = (sizeKey, more) =>
 
 /** Everything but the flow, from a 50 mm pipe a thousandth full to a river. */
 export const KNOWN = {
-  circularPipe: derived({ diameter: size, fill, ...bed }, ({ fill: ratio, ...rest }) => ({
+  circularPipe: derived({ diameter: size, fill: fillUpTo(0.938), ...bed }, ({ fill: ratio, ...rest }) => ({
     ...rest,
     depth: ratio * rest.diameter,
   })),
   ellipticalPipe: derived(
-    { rise: size, shape: between(0.3, 4), fill, ...bed },
+    { rise: size, shape: between(0.3, 4), fill: fillUpTo(0.92), ...bed },
     ({ fill: ratio, shape, ...rest }) => ({
       ...rest,
       span: shape * rest.rise,
@@ -68,8 +68,45 @@ export const VARIANTS = [
   ...Object.entries(KNOWN).map(([structureType, known]) => [structureType, {}, known]),
   ['rectChannel', { top: 'closed' }, closedBox],
   ...['one', 'two'].map((contractions) => ['weirRect', { contractions }, KNOWN.weirRect]),
+  ['weirRect', { crest: 'broad' }, KNOWN.weirRect],
   ...['horizontal', 'submerged'].flatMap((opening) => [
     ['orificeRect', { opening }, fc.record({ width: size, height: size, head, coefficient })],
     ['orificeCircular', { opening }, fc.record({ diameter: size, head, coefficient })],
   ]),
 ].map(([structureType, choices, known]) => ({ structureType, choices, known }));
+
+const withPart = (variant, detail, arbitrary, derive) => ({
+  ...variant,
+  detail: [variant.detail, detail].filter(Boolean).join(' and '),
+  known: fc.tuple(variant.known, arbitrary).map(([known, drawn]) => ({ ...known, ...derive(known, drawn) })),
+});
+
+const ofType = (pattern, variants = VARIANTS) =>
+  variants.filter(({ structureType }) => pattern.test(structureType));
+
+const weirsWithParts = ofType(/weirRect/).flatMap((weir) => {
+  const isBroad = weir.choices.crest === 'broad';
+  const key = isBroad ? 'breadth' : 'crestHeight';
+  const sloped = isBroad
+    ? [withPart(weir, 'sideSlope', between(0.1, 10), (_, sideSlope) => ({ sideSlope }))]
+    : [];
+  const measured = (each) =>
+    withPart(each, key, between(0.1, 8), (_, value) => ({ coefficient: undefined, [key]: value }));
+  return [...sloped, ...[weir, ...sloped].map(measured)];
+});
+
+/** The same with each `detail`, alone and together. */
+export const DETAILED = [
+  ...ofType(/trapChannel|vChannel/).map((ditch) =>
+    withPart(ditch, 'height', between(1.01, 5), ({ depth }, room) => ({ height: depth * room })),
+  ),
+  ...ofType(/gutter/).map((gutter) =>
+    withPart(gutter, 'crown', between(0.05, 3), ({ spread, gutterWidth: pan = 0 }, share) => ({
+      crown: pan + share * (spread - pan),
+    })),
+  ),
+  ...weirsWithParts,
+  ...[...ofType(/weir/), ...weirsWithParts].map((weir) =>
+    withPart(weir, 'tailwater', between(0.001, 0.99), ({ head: H }, drop) => ({ tailwater: H * (1 - drop) })),
+  ),
+];

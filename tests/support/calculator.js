@@ -1,20 +1,21 @@
 import { createStore } from '../../src/store';
 import {
   selectCalculation,
+  selectExtras,
   selectFocusKey,
   selectOutcome,
   selectPad,
   selectRows,
   selectStatus,
 } from '../../src/store/calculator/selectors';
-import { calculatorEvents as events } from '../../src/store/calculator/slice';
+import { calculatorEvents as events, loadDrafts } from '../../src/store/calculator/slice';
 import { chooseUnits, openStructure, pressKey } from '../../src/store/calculator/thunks';
-import { loadDrafts } from '../../src/store/draftsSlice';
+import { writeDrafts } from '../../src/store/draftsSlice';
 import { loadSaved, saveCalculation, selectRecord } from '../../src/store/savedSlice';
 import { loadSettings } from '../../src/store/settingsSlice';
 import { keyNames } from './keys';
 
-const UNIT_KEY = /^(unit|base-unit|mgd|full|as-\w+)$/;
+const UNIT_KEY = /^(unit|base-unit|mgd|one-in|full|as-[\w-]+)$/;
 
 /** Works the store as the Calculator does. Each action gives the calculator back, so that they chain. */
 export function calculatorOf(store) {
@@ -49,6 +50,7 @@ export function calculatorOf(store) {
     /** Rows as they read: "6 in". */
     shown: (...keys) => keys.map(calculator.row).map(({ text, unit }) => `${text} ${unit}`.trim()),
     focusedKey: select(selectFocusKey),
+    extras: select(selectExtras),
     pad: select(selectPad),
     status: select(selectStatus),
     outcome: select(selectOutcome),
@@ -68,6 +70,12 @@ export async function launch() {
   const store = createStore();
   await Promise.all([loadSettings, loadDrafts, loadSaved].map((load) => store.dispatch(load())));
   return store;
+}
+
+/** The app leaves the foreground and is ended. Gives a new store. */
+export async function restart({ store }) {
+  await store.dispatch(writeDrafts());
+  return launch();
 }
 
 /** Acceptance check 1: a 2 ft pipe, half full. */

@@ -6,13 +6,15 @@ const PSF = 47.88025898;
 const IN_FEET = [
   ...['depth', 'diameter', 'height', 'freeboard', 'width', 'spread', 'gutterWidth', 'length', 'head', 'span'],
   ...['rise', 'depression', 'wettedPerimeter', 'hydraulicRadius', 'topWidth', 'criticalDepth', 'velocity'],
-  ...['standardDiameter', 'velocityHead', 'specificEnergy'],
+  ...['standardDiameter', 'velocityHead', 'specificEnergy', 'fullVelocity', 'depthWithFreeboard'],
+  ...['tailwater', 'crown', 'breadth', 'crestHeight', 'minDiameter', 'minFreeboard', 'maxSpread', 'maxDepth'],
+  ...['minFullVelocity', 'minVelocity', 'maxVelocity'],
 ];
 
 /** One US unit of a variable, in SI. */
 export function usUnit(structureType, key, { exponent = 1.5 }) {
-  if (['flow', 'fullFlow', 'precastFullFlow'].includes(key)) return CFS;
-  if (key === 'shear' || key === 'maxShear') return PSF;
+  if (['flow', 'fullFlow', 'precastFullFlow', 'pavementFlow'].includes(key)) return CFS;
+  if (['shear', 'maxShear', 'allowedShear'].includes(key)) return PSF;
   if (key === 'area') return FT ** 2;
   if (key === 'coefficient' && ['weirRect', 'weirGeneric'].includes(structureType))
     return FT ** (2 - exponent);

@@ -6,23 +6,26 @@ const road = { crossSlope: 0.02, roadSlope: 0.01, spread: 8, n: 0.016 };
 
 /** Each structure's unknowns, and one ordinary case, in feet or in metres, with its coefficient at the default. */
 const CASES = {
-  circularPipe: [['flow', 'depth', 'diameter', 'slope'], { depth: 1.2, diameter: 2, ...bed }],
-  ellipticalPipe: [['flow', 'depth', 'slope'], { depth: 1.2, span: 3.2, rise: 2, ...bed }],
-  rectChannel: [['flow', 'depth', 'height', 'width', 'slope'], { depth: 1.5, width: 4, ...bed }],
-  trapChannel: [['flow', 'depth', 'width', 'slope'], { depth: 1.5, width: 4, ...banks, ...bed }],
-  vChannel: [['flow', 'depth', 'slope'], { depth: 1.5, ...banks, ...bed }],
-  gutterUniform: [['flow', 'crossSlope', 'roadSlope', 'spread'], road],
+  circularPipe: [['flow', 'depth', 'diameter', 'slope', 'n'], { depth: 1.2, diameter: 2, ...bed }],
+  ellipticalPipe: [['flow', 'depth', 'slope', 'n'], { depth: 1.2, span: 3.2, rise: 2, ...bed }],
+  rectChannel: [['flow', 'depth', 'height', 'width', 'slope', 'n'], { depth: 1.5, width: 4, ...bed }],
+  trapChannel: [['flow', 'depth', 'width', 'slope', 'n'], { depth: 1.5, width: 4, ...banks, ...bed }],
+  vChannel: [['flow', 'depth', 'slope', 'n'], { depth: 1.5, ...banks, ...bed }],
+  gutterUniform: [['flow', 'crossSlope', 'roadSlope', 'spread', 'n'], road],
   gutterComposite: [
-    ['flow', 'crossSlope', 'roadSlope', 'spread'],
+    ['flow', 'crossSlope', 'roadSlope', 'spread', 'n'],
     { ...road, gutterWidth: 2, gutterSlope: 0.1 },
   ],
-  weirRect: [['flow', 'length', 'head'], { length: 4, head: 0.8 }],
-  weirVNotch: [['flow', 'angle', 'head'], { angle: 60, head: 0.8 }],
+  weirRect: [['flow', 'length', 'head', 'coefficient'], { length: 4, head: 0.8 }],
+  weirVNotch: [['flow', 'angle', 'head', 'coefficient'], { angle: 60, head: 0.8 }],
   weirCipolletti: [['flow', 'length', 'head'], { length: 4, head: 0.8 }],
-  weirGeneric: [['flow', 'length', 'head'], { length: 4, head: 0.8, coefficient: 2.7, exponent: 1.6 }],
-  orificeRect: [['flow', 'height', 'head'], { height: 0.5, width: 1.2, head: 2 }],
-  orificeCircular: [['flow', 'diameter', 'head'], { diameter: 0.75, head: 2 }],
-  orificeGeneric: [['flow', 'area', 'head'], { area: 0.4, head: 2 }],
+  weirGeneric: [
+    ['flow', 'length', 'head', 'coefficient'],
+    { length: 4, head: 0.8, coefficient: 2.7, exponent: 1.6 },
+  ],
+  orificeRect: [['flow', 'height', 'head', 'width', 'coefficient'], { height: 0.5, width: 1.2, head: 2 }],
+  orificeCircular: [['flow', 'diameter', 'head', 'coefficient'], { diameter: 0.75, head: 2 }],
+  orificeGeneric: [['flow', 'area', 'head', 'coefficient'], { area: 0.4, head: 2 }],
 };
 
 export const STRUCTURE_TYPES = Object.keys(CASES);
@@ -37,7 +40,9 @@ export function hide(structureType, solveFor, known) {
 }
 
 export function example(structureType, solveFor, unitSystem = 'US') {
-  const [, known] = CASES[structureType];
+  const [, usual] = CASES[structureType];
+  const typical = { weirRect: 3.1, weirVNotch: 0.59 }[structureType] ?? 0.62;
+  const known = solveFor === 'coefficient' ? { coefficient: typical, ...usual } : usual;
   const flow = Number(byHand(structureType, unitSystem, known).flow.toPrecision(7));
   return { structureType, solveFor, known, ...hide(structureType, solveFor, { flow, ...known }) };
 }

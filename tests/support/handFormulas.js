@@ -1,9 +1,31 @@
 // The manuals' formulas written out literally, in each system's own units, sharing nothing with the solver.
+import broadCrest from '../fixtures/broad-crest.json' with { type: 'json' };
+
 const { PI, sqrt, sin, cos, tan, acos } = Math;
 
 const CONSTANTS = {
-  US: { k: 1.486, Ku: 0.56, cipolletti: 3.367, Cw: 3.33, g: 32.174, gamma: 62.4 },
-  SI: { k: 1, Ku: 0.376, cipolletti: 1.859, Cw: 1.84, g: 9.81, gamma: 9810 },
+  US: {
+    k: 1.486,
+    Ku: 0.56,
+    cipolletti: 3.367,
+    Cw: 3.33,
+    broad: 2.63,
+    crest: [3.27, 0.4],
+    foot: 1,
+    g: 32.174,
+    gamma: 62.4,
+  },
+  SI: {
+    k: 1,
+    Ku: 0.376,
+    cipolletti: 1.859,
+    Cw: 1.84,
+    broad: 1.45,
+    crest: [1.81, 0.22],
+    foot: 0.3048,
+    g: 9.81,
+    gamma: 9810,
+  },
 };
 
 function circle({ diameter: D, depth: y }) {
@@ -67,8 +89,13 @@ const manning =
       specificEnergy: y + (V * V) / (2 * g),
       shear: (gamma * wetted.area * S) / wetted.wettedPerimeter,
       ...(top
-        ? { depthRatio: y / values[top], fullFlow, flowRatio: flow / fullFlow }
-        : { maxShear: gamma * y * S }),
+        ? {
+            depthRatio: y / values[top],
+            fullFlow,
+            flowRatio: flow / fullFlow,
+            fullVelocity: fullFlow / shape({ ...values, depth: values[top] }).area,
+          }
+        : { maxShear: gamma * y * S, ...(values.height && { freeboard: values.height - y }) }),
     };
   };
 
@@ -88,10 +115,70 @@ function compositeGutter(values, constants) {
   return {
     flow: Qs / (1 - Eo),
     frontalRatio: Eo,
+    pavementFlow: Qs,
     depth: T * Sx + a,
     area: (Sx * T * T + a * W) / 2,
     wettedPerimeter: T * Sx + a + W * sqrt(1 + Sw * Sw) + (T - W) * sqrt(1 + Sx * Sx),
     topWidth: T,
+  };
+}
+
+/** Takes off the triangle of water that would lie beyond the crown. */
+const toCrown = (gutter) => (values, constants) => {
+  const whole = gutter(values, constants);
+  if (!(values.spread > values.crown)) return whole;
+  const beyond = uniformGutter({ ...values, spread: values.spread - values.crown }, constants);
+  const flow = whole.flow - beyond.flow;
+  const pavementFlow = whole.pavementFlow - beyond.flow;
+  return {
+    ...whole,
+    flow,
+    area: whole.area - beyond.area,
+    wettedPerimeter: whole.wettedPerimeter - (beyond.wettedPerimeter - beyond.depth),
+    topWidth: values.crown,
+    ...(whole.frontalRatio && { pavementFlow, frontalRatio: 1 - pavementFlow / flow }),
+  };
+};
+
+function linear(xs, ys, x) {
+  const held = Math.min(Math.max(x, xs[0]), xs.at(-1));
+  const i = Math.max(
+    xs.findIndex((point) => point >= held),
+    1,
+  );
+  return ys[i - 1] + ((ys[i] - ys[i - 1]) * (held - xs[i - 1])) / (xs[i] - xs[i - 1]);
+}
+
+function tabulated({ head, breadth }, { foot }) {
+  const atBreadth = broadCrest.coefficients.map((row) => linear(broadCrest.breadths, row, breadth / foot));
+  return linear(broadCrest.heads, atBreadth, head / foot) * sqrt(foot);
+}
+
+const villemonte = ({ tailwater: Ht = 0, head: H }, e) => (1 - (Ht / H) ** e) ** 0.385;
+
+const roadway = ({ tailwater: Ht = 0, head: H }) =>
+  linear(
+    [0.8, 0.85, 0.9, 0.93, 0.95, 0.97, 0.98, 0.99, 1],
+    [1, 0.98, 0.92, 0.85, 0.8, 0.7, 0.6, 0.5, 0],
+    Ht / H,
+  );
+
+function broadWeir(values, constants) {
+  const { length: L, head: H, sideSlope: z = 0 } = values;
+  const Cw = values.coefficient ?? (values.breadth ? tabulated(values, constants) : constants.broad);
+  return {
+    flow: Cw * (L + 0.8 * z * H) * H ** 1.5 * roadway(values),
+    ...trapezoid({ width: L, depth: H, leftSlope: z, rightSlope: z }),
+  };
+}
+
+function sharpWeir(values, { Cw, crest }, contractions) {
+  const { length: L, head: H, crestHeight: P } = values;
+  const C = values.coefficient ?? (P ? crest[0] + (crest[1] * H) / P : Cw);
+  const N = ['none', 'one', 'two'].indexOf(contractions);
+  return {
+    flow: C * Math.max(L - 0.1 * N * H, L / 2) * H ** 1.5 * villemonte(values, 1.5),
+    ...trapezoid({ width: L, depth: H }),
   };
 }
 
@@ -134,27 +221,24 @@ const FORMULAS = {
     (top === 'closed' ? manning(box, 'height') : manning(trapezoid))(values, constants),
   trapChannel: manning(trapezoid),
   vChannel: manning(trapezoid),
-  gutterUniform: uniformGutter,
-  gutterComposite: compositeGutter,
-  weirRect({ length: L, head: H, coefficient: C }, { Cw }, { contractions = 'none' }) {
-    const N = ['none', 'one', 'two'].indexOf(contractions);
-    return {
-      flow: (C ?? Cw) * Math.max(L - 0.1 * N * H, L / 2) * H ** 1.5,
-      ...trapezoid({ width: L, depth: H }),
-    };
-  },
-  weirVNotch({ coefficient: Cd = 0.58, angle, head: H }, { g }) {
+  gutterUniform: toCrown(uniformGutter),
+  gutterComposite: toCrown(compositeGutter),
+  weirRect: (values, constants, { crest, contractions = 'none' }) =>
+    crest === 'broad' ? broadWeir(values, constants) : sharpWeir(values, constants, contractions),
+  weirVNotch({ coefficient: Cd = 0.58, angle, head: H, tailwater }, { g }) {
     const z = tan((angle * PI) / 360);
     return {
-      flow: Cd * (8 / 15) * sqrt(2 * g) * z * H ** 2.5,
+      flow: Cd * (8 / 15) * sqrt(2 * g) * z * H ** 2.5 * villemonte({ tailwater, head: H }, 2.5),
       ...trapezoid({ depth: H, leftSlope: z, rightSlope: z }),
     };
   },
-  weirCipolletti: ({ length: L, head: H }, { cipolletti }) => ({
-    flow: cipolletti * L * H ** 1.5,
+  weirCipolletti: ({ length: L, head: H, tailwater }, { cipolletti }) => ({
+    flow: cipolletti * L * H ** 1.5 * villemonte({ tailwater, head: H }, 1.5),
     ...trapezoid({ width: L, depth: H, leftSlope: 0.25, rightSlope: 0.25 }),
   }),
-  weirGeneric: ({ coefficient: C, length: L, head: H, exponent: e }) => ({ flow: C * L * H ** e }),
+  weirGeneric: ({ coefficient: C, length: L, head: H, exponent: e, tailwater }) => ({
+    flow: C * L * H ** e * villemonte({ tailwater, head: H }, e),
+  }),
   orificeRect: orifice(slot),
   orificeCircular: orifice(hole),
   orificeGeneric: ({ coefficient: Cd = 0.6, area, head: H }, { g }) => ({

@@ -49,6 +49,8 @@ const QUANTITIES = {
   depthRatio: ['Percent full', '%'],
   flowRatio: ['Share of full flow', '%'],
   fullFlow: ['Full-flow capacity', ...FLOW],
+  fullVelocity: ['Velocity flowing full', 'ft/s', 'm/s'],
+  pavementFlow: ['Flow beyond the pan', ...FLOW],
   precastFullFlow: ['Full flow as precast', ...FLOW],
   frontalRatio: ['Frontal', ''],
 };
@@ -111,12 +113,7 @@ async function assertOneScreen(user, { solveFor, inputs }, expected) {
   const outputs = (...keys) => keys.filter((key) => key in expected).map((key) => `value-${key}`);
   const rows = [solveFor, ...Object.keys(inputs)].map((key) => `field-${key}`);
   const isSmall = user.page.viewportSize().height === SMALL_PHONE.height;
-  await assertInView(
-    user,
-    ...rows,
-    ...outputs('velocity'),
-    ...(isSmall ? [] : [...outputs('froude'), 'cross-section']),
-  );
+  await assertInView(user, ...rows, ...(isSmall ? [] : [...outputs('velocity', 'froude'), 'cross-section']));
 }
 
 async function checkCalculation(user, calculation, unitSystem) {
@@ -144,7 +141,7 @@ async function checkCalculation(user, calculation, unitSystem) {
   await user.tap('clear-entries');
 }
 
-/** All 48 calculations. Each system takes one of the two phone sizes. */
+/** All 62 calculations. Each system takes one of the two phone sizes. */
 export function testEveryReading(unitSystem) {
   for (const structureType of STRUCTURE_TYPES) {
     userTest(

@@ -3,6 +3,9 @@ import { siToUS, usToSI } from './conversions.js';
 
 export const relativeError = (actual, expected) => Math.abs(actual / expected - 1);
 
+/** Matches a number that rounds to this text. */
+export const near = (printed) => expect.closeTo(Number(printed), printed.split('.')[1].length);
+
 /** Solves with inputs and outputs in the units of `unitSystem`. */
 export function solveIn(unitSystem, structureType, solveFor, inputs, choices) {
   const request = { structureType, choices, solveFor, unitSystem, inputs };
@@ -23,5 +26,5 @@ export function solvedCalculation({ structureType, choices, solveFor, inputs }) 
     unitSystem: 'US',
     inputs: usToSI(structureType, inputs),
   };
-  return { ...request, entries: {}, result: solve(request), record: null };
+  return { ...request, entries: {}, units: {}, result: solve(request), record: null };
 }

@@ -22,10 +22,11 @@ const useStyles = themedStyles((theme) => ({
   plain: { backgroundColor: theme.raised, borderColor: theme.outline, borderWidth: 1 },
   key: { backgroundColor: theme.raised },
   function: { backgroundColor: theme.rule },
+  lit: { backgroundColor: theme.ink },
   danger: { backgroundColor: theme.roles.invalid.ink },
 }));
 
-const INKS = { main: 'onCover', onCover: 'onCover', danger: 'page' };
+const INKS = { main: 'onCover', onCover: 'onCover', danger: 'page', lit: 'page' };
 
 /** `tone` is one of the plates, or 'quiet' or 'onCover' for a button with none. One that `isWide` fills its row. */
 export const Button = memo(function Button({

@@ -16,7 +16,7 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     minHeight: theme.size.touch + space.xs,
-    paddingRight: space.xs,
+    paddingRight: space.s,
   },
   wide: { maxWidth: 2 * shape.column },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },

@@ -61,3 +61,15 @@ export const Segments = memo(function Segments({
     </View>
   );
 });
+
+/** One of a structure's choices. `onChoices` gets { [its key]: the option }. */
+export const ChoiceSegments = ({ choice: { key, label, options }, choices, onChoices }) => (
+  <Segments
+    isWide
+    name={`choice-${key}`}
+    label={label}
+    options={Object.entries(options).map(([value, option]) => ({ value, label: option.label }))}
+    chosen={choices[key]}
+    onChoose={(value) => onChoices({ [key]: value })}
+  />
+);

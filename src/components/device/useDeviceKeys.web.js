@@ -30,7 +30,7 @@ function withoutPunctuation(onKey) {
 }
 
 /** A keyboard works the open pad. `onKey` gives whether a field has the focus afterwards. */
-export function useDeviceKeys({ isActive, isPadOpen, hasFocusedField, onKey }) {
+export function useDeviceKeys({ isActive, isPadOpen, hasFocusedField, onKey, onPaste }) {
   useEffect(() => {
     if (!isActive) return undefined;
     const type = withoutPunctuation(onKey);
@@ -58,11 +58,18 @@ export function useDeviceKeys({ isActive, isPadOpen, hasFocusedField, onKey }) {
       if (key === 'Tab' && isPadOpen && !hasFocusedField && target.matches(FIELD)) target.click();
     }
 
+    function paste(event) {
+      if (!hasFocusedField) return;
+      event.preventDefault();
+      onPaste(event.clipboardData.getData('text/plain'));
+    }
+
     const listening = new AbortController();
     window.addEventListener('keydown', onKeyDown, { capture: true, signal: listening.signal });
     window.addEventListener('keyup', onKeyUp, { signal: listening.signal });
+    window.addEventListener('paste', paste, { signal: listening.signal });
     return () => listening.abort();
-  }, [isActive, isPadOpen, hasFocusedField, onKey]);
+  }, [isActive, isPadOpen, hasFocusedField, onKey, onPaste]);
 }
 
 /** The page's focus follows the focused field, so that a screen reader speaks it and Tab goes on from it. */

@@ -5,7 +5,7 @@ import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
 import { LiveRegion } from '../device/announcements';
-import { AnswerSurface, RowName, UNIT_WIDTH, useRowStyles } from './rowParts';
+import { Amount, AnswerSurface, RowName, UNIT_WIDTH, useRowStyles, Was } from './rowParts';
 
 // A longer number would break across two lines on a small phone, and be misread.
 const LONGEST_LARGE = 13;
@@ -16,7 +16,7 @@ const useStyles = themedStyles(() => ({
   placeholder: { paddingRight: space.s },
 }));
 
-/** The unknown's green row, where the answer stands. */
+/** The unknown's row, where the answer stands. It is green unless there is no solution. */
 export const AnswerRow = memo(function AnswerRow({
   name,
   title,
@@ -24,16 +24,20 @@ export const AnswerRow = memo(function AnswerRow({
   text,
   unit,
   second,
+  was,
   placeholder,
+  isFailed,
   ref,
 }) {
   const styles = useStyles();
   const rowStyles = useRowStyles();
-  const spoken = [title, text && withUnit(text, unit), second, remark].filter(Boolean).join(', ');
+  const spoken = [title, text ? withUnit(text, unit) : isFailed && placeholder, second, remark, was]
+    .filter(Boolean)
+    .join(', ');
   return (
     <LiveRegion ref={ref} announcement={text ? spoken : undefined}>
       <AnswerSurface
-        $role="result"
+        $role={isFailed ? 'optional' : 'result'}
         testID={`field-${name}`}
         role="group"
         accessible
@@ -42,7 +46,7 @@ export const AnswerRow = memo(function AnswerRow({
       >
         <RowName title={title} remark={remark} remarkInk="result" />
         <View style={styles.readings}>
-          <View style={rowStyles.amount}>
+          <Amount unit={unit}>
             {text ? (
               <Text
                 variant={text.length > LONGEST_LARGE ? 'value' : 'answer'}
@@ -53,17 +57,15 @@ export const AnswerRow = memo(function AnswerRow({
                 {text}
               </Text>
             ) : (
-              <Text variant="unit" ink="result" style={styles.placeholder}>
+              <Text variant="unit" ink={isFailed ? 'invalid' : 'result'} style={styles.placeholder}>
                 {placeholder}
               </Text>
             )}
-            <Text variant="unit" ink="soft" style={rowStyles.unit}>
-              {unit}
-            </Text>
-          </View>
-          {second ? (
+          </Amount>
+          {second || was ? (
             <Text variant="unit" ink="soft" style={styles.second}>
-              {second}
+              {was ? <Was name={name} was={was} /> : null}
+              {was && second ? ` · ${second}` : second}
             </Text>
           ) : null}
         </View>

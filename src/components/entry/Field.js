@@ -8,7 +8,7 @@ import { themedStyles } from '../base/themedStyles';
 import { useAnnouncement } from '../device/announcements';
 import { useReveal } from '../device/RevealingScroll';
 import { useDeviceFocus } from '../device/useDeviceKeys';
-import { InputSurface, RowName, UNIT_WIDTH, useRowStyles } from './rowParts';
+import { Amount, InputSurface, RowName, UNIT_WIDTH, useRowStyles } from './rowParts';
 import { Suggestion } from './Suggestion';
 
 // Gives an empty field's caret the height of a digit.
@@ -23,7 +23,14 @@ const useStyles = themedStyles((theme) => ({
   message: { width: '100%', paddingBottom: space.xs },
   underPick: { position: 'relative' },
   // It takes the place of the unit, and lies over the row because a button cannot hold another.
-  pick: { position: 'absolute', top: 0, right: 0, width: UNIT_WIDTH, paddingLeft: 0, paddingRight: 0 },
+  pick: {
+    position: 'absolute',
+    top: 0,
+    right: space.s,
+    width: UNIT_WIDTH - space.xs,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
 }));
 
 function Value({ valueKey, text, isFocused, isTyping, isDefault }) {
@@ -46,7 +53,7 @@ function Value({ valueKey, text, isFocused, isTyping, isDefault }) {
  * accessibility label. It keeps itself in view while it `isFocused` on a screen that `isOnTop`.
  */
 export const Field = memo(function Field({ name, isOnTop, onFocus, onPick, onHint, onOffer, ...row }) {
-  const { title, remark, text, unit, second, placeholder, role, message, isFocused } = row;
+  const { title, remark, was, text, unit, second, placeholder, role, message, isFocused } = row;
   const styles = useStyles();
   const rowStyles = useRowStyles();
   const wholeRef = useRef(null);
@@ -59,7 +66,7 @@ export const Field = memo(function Field({ name, isOnTop, onFocus, onPick, onHin
   useAnnouncement(message ? `${title}: ${message}` : isFocused && title);
 
   const aside = second || placeholder;
-  const spoken = [title, remark, aside, withUnit(text, unit).trim(), message].filter(Boolean);
+  const spoken = [title, remark, was, aside, withUnit(text, unit).trim(), message].filter(Boolean);
 
   return (
     <View ref={wholeRef} collapsable={false} style={row.hasMaterials ? styles.underPick : undefined}>
@@ -72,18 +79,19 @@ export const Field = memo(function Field({ name, isOnTop, onFocus, onPick, onHin
         style={[rowStyles.row, isFocused && styles.ring]}
         onPress={() => onFocus(name)}
       >
-        <RowName title={title} remark={remark} />
-        <View style={rowStyles.amount}>
-          {aside ? (
-            <Text variant="unit" ink={second ? 'soft' : role} style={styles.aside}>
-              {aside}
-            </Text>
-          ) : null}
+        <RowName name={name} title={title} remark={remark} was={was} />
+        <Amount
+          unit={unit}
+          aside={
+            aside ? (
+              <Text variant="unit" ink={second ? 'soft' : role} style={styles.aside}>
+                {aside}
+              </Text>
+            ) : null
+          }
+        >
           <Value {...row} />
-          <Text variant="unit" ink="soft" style={rowStyles.unit}>
-            {unit}
-          </Text>
-        </View>
+        </Amount>
         {message ? (
           <Text variant="unit" ink="invalid" role="alert" style={styles.message}>
             {message}
@@ -112,7 +120,7 @@ export const Field = memo(function Field({ name, isOnTop, onFocus, onPick, onHin
       {row.offer ? (
         <Suggestion
           testID={`offer-${name}`}
-          lead="Last answer."
+          lead="Last result."
           label={row.offer}
           onPress={() => onOffer(name)}
         />

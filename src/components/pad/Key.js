@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { Button } from '../base/Button';
 import { View } from '../device/primitives';
 import { themedStyles } from '../base/themedStyles';
 import { KeySurface } from '../touch/KeySurface';
+import { DOUBLE_TAP_MS } from '../touch/useOneAction';
 
 const LONG_PRESS_MS = 500;
 
@@ -16,8 +17,23 @@ export const KeyRow = ({ children }) => <View style={useKeyStyles().row}>{childr
 
 export const KeyGap = () => <View style={useKeyStyles().key} />;
 
-/** A key of the pad. It reports its `name`, or `heldName` after a long press. */
-export const Key = memo(function Key({ name, heldName = name, onKey, tone = 'function', ...props }) {
+/** A key of the pad. It reports its `name`, or `heldName` after a long press, or `repeatName` for half of a double tap. */
+export const Key = memo(function Key({
+  name,
+  heldName = name,
+  repeatName = name,
+  onKey,
+  tone = 'function',
+  ...props
+}) {
+  const lastLift = useRef(-Infinity);
+  function press(tap) {
+    const isRepeat = tap?.landedAt - lastLift.current < DOUBLE_TAP_MS;
+    lastLift.current = tap?.liftedAt;
+    if (tap?.liftedAt - tap?.landedAt > LONG_PRESS_MS) onKey(heldName);
+    else onKey(isRepeat ? repeatName : name);
+  }
+
   return (
     <Button
       testID={`key-${name}`}
@@ -27,7 +43,7 @@ export const Key = memo(function Key({ name, heldName = name, onKey, tone = 'fun
       // A keyboard has keys of its own for these, and Tab passes them by.
       tabIndex={-1}
       style={useKeyStyles().key}
-      onPress={(tap) => onKey(tap?.liftedAt - tap?.landedAt > LONG_PRESS_MS ? heldName : name)}
+      onPress={press}
       {...props}
     />
   );

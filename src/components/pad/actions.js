@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { Button } from '../base/Button';
 import { KeyRow, useKeyStyles } from './Key';
 
-/** The way from the Calculator to 'Info', 'Save' or 'Report'. */
-export const WayTo = memo(function WayTo({ name, onOpen, ...props }) {
+/** Opens 'Info', 'Save' or 'Report'. */
+export const OpenButton = memo(function OpenButton({ name, onOpen, ...props }) {
   return (
     <Button
       testID={`open-${name.toLowerCase()}`}
@@ -19,12 +19,12 @@ export const WayTo = memo(function WayTo({ name, onOpen, ...props }) {
 /** What stays when the pad is closed. */
 export const ActionBar = memo(function ActionBar({ canSave, canReport, isReady, onOpen, onKey }) {
   const style = useKeyStyles().key;
-  const way = { tone: 'key', style, onOpen };
+  const shared = { tone: 'key', style, onOpen };
   return (
     <KeyRow>
-      <WayTo name="Info" {...way} />
-      <WayTo name="Save" disabled={!canSave} {...way} />
-      <WayTo name="Report" disabled={!canReport} {...way} />
+      <OpenButton name="Info" {...shared} />
+      <OpenButton name="Save" disabled={!canSave} {...shared} />
+      <OpenButton name="Report" disabled={!canReport} {...shared} />
       <Button
         testID="key-calc"
         label="Calc"

@@ -18,7 +18,7 @@ const useStyles = themedStyles((theme) => ({
   value: { maxWidth: '50%' },
 }));
 
-function Answer({ title, value, second, isFailure }) {
+function Answer({ title, value, second, isFailure, verdict }) {
   const styles = useStyles();
   if (isFailure) return <Notice isError headline={value} detail={second} />;
   return (
@@ -30,6 +30,11 @@ function Answer({ title, value, second, isFailure }) {
         {value}
       </Text>
       {second ? <Text>{second}</Text> : null}
+      {verdict ? (
+        <Text variant="strong" ink={verdict.outcome === 'meets' ? 'result' : 'invalid'}>
+          {verdict.text}
+        </Text>
+      ) : null}
     </View>
   );
 }

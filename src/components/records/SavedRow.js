@@ -10,7 +10,7 @@ import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';
 
-const UNSAVED_EDITS = 'Unsaved edits kept: open it to restore them';
+const UNSAVED_EDITS = 'Unsaved edits kept: open it to restore or discard them';
 
 const useStyles = themedStyles((theme) => ({
   strip: {
@@ -37,7 +37,16 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** A swipe asks to delete. So does the bin, for those who cannot swipe. */
-export const SavedRow = memo(function SavedRow({ record, icon, outcome, about, hasEdits, onOpen, onDelete }) {
+export const SavedRow = memo(function SavedRow({
+  record,
+  icon,
+  outcome,
+  miss,
+  about,
+  hasEdits,
+  onOpen,
+  onDelete,
+}) {
   const styles = useStyles();
   const swipeable = useRef(null);
 
@@ -63,7 +72,9 @@ export const SavedRow = memo(function SavedRow({ record, icon, outcome, about, h
       <View style={styles.strip}>
         <Touchable
           testID="saved-row"
-          aria-label={[record.name, outcome, about, hasEdits && UNSAVED_EDITS].filter(Boolean).join(', ')}
+          aria-label={[record.name, outcome, miss, about, hasEdits && UNSAVED_EDITS]
+            .filter(Boolean)
+            .join(', ')}
           style={styles.content}
           onPress={() => onOpen(record)}
         >
@@ -71,6 +82,7 @@ export const SavedRow = memo(function SavedRow({ record, icon, outcome, about, h
           <Fill>
             <Text variant="strong">{record.name}</Text>
             <Text>{outcome}</Text>
+            {miss ? <Text variant="unit" ink="invalid">{`! ${miss}`}</Text> : null}
             <Text variant="small" ink="soft">
               {about}
             </Text>

@@ -39,11 +39,13 @@ const DRAFTS_UNREAD = {
   detail: 'Saved calculations are not affected.',
 };
 
+export const DRAFTS_NOT_KEPT = {
+  headline: 'This work is not being stored',
+  detail: 'The device’s storage refused it. It holds until you close the app.',
+};
+
 export const DRAFT_FAULTS = {
   damaged: DRAFTS_UNREAD,
   'read-failed': DRAFTS_UNREAD,
-  'write-failed': {
-    headline: 'Unsaved entries were not stored',
-    detail: 'They hold until you close the app.',
-  },
+  'write-failed': DRAFTS_NOT_KEPT,
 };

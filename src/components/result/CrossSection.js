@@ -4,14 +4,14 @@ import { useTheme } from 'styled-components/native';
 import { drawingPaint } from '../../styles/drawing';
 import { View } from '../device/primitives';
 import { Text } from '../base/Text';
-import { ruled, themedStyles } from '../base/themedStyles';
+import { themedStyles } from '../base/themedStyles';
 import { Canvas } from './Canvas';
 import { useRise } from './useRise';
 
 const GRID_STEP = 11;
 
-const useStyles = themedStyles((theme) => ({
-  sheet: { alignItems: 'center', ...ruled(theme) },
+const useStyles = themedStyles(() => ({
+  sheet: { alignItems: 'center' },
   caption: { textAlign: 'center' },
 }));
 

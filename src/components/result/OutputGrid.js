@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { withUnit } from '../../hydraulics';
 import { space } from '../../styles/tokens';
 import { Tiles } from '../base/layout';
+import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
 
@@ -16,11 +17,13 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: 3,
     paddingRight: space.xs,
   },
+  stackedCell: { paddingVertical: 1 },
+  about: { width: '100%' },
 }));
 
-const Cell = memo(function Cell({ name, label, text, unit }) {
+const Cell = memo(function Cell({ name, label, text, unit, style }) {
   return (
-    <Text variant="small" ink="soft" style={useStyles().cell}>
+    <Text variant="small" ink="soft" style={style}>
       {`${label}\n`}
       <Text variant="title" testID={`value-${name}`}>
         {text}
@@ -30,14 +33,31 @@ const Cell = memo(function Cell({ name, label, text, unit }) {
   );
 });
 
-export function OutputGrid({ outputs }) {
+const cellsOf = (outputs, style) =>
+  outputs.map(({ key, label, text, unit }) => (
+    <Cell key={key} name={key} label={label} text={text} unit={unit} style={style} />
+  ));
+
+const aboutLine = (about, style) =>
+  about ? <Text variant="smallStrong" style={style}>{`At ${about}`}</Text> : null;
+
+/** `about` names the pipe that the outputs are of. */
+export function OutputGrid({ outputs, about }) {
   const styles = useStyles();
   if (outputs.length === 0) return null;
   return (
     <Tiles style={styles.grid}>
-      {outputs.map(({ key, label, text, unit }) => (
-        <Cell key={key} name={key} label={label} text={text} unit={unit} />
-      ))}
+      {aboutLine(about, styles.about)}
+      {cellsOf(outputs, styles.cell)}
     </Tiles>
+  );
+}
+
+export function OutputColumn({ outputs, about }) {
+  return (
+    <View>
+      {aboutLine(about)}
+      {cellsOf(outputs, useStyles().stackedCell)}
+    </View>
   );
 }

@@ -33,11 +33,11 @@ function TableRow({ cells, ...look }) {
 }
 
 /** `onShare` gives a promise. */
-export function Rating({ rating, onShare }) {
+export function Rating({ rating, about, onShare }) {
   const { attempt, error } = useAttempt();
   return (
     <View testID="rating">
-      <Heading>Rating</Heading>
+      <Heading>{about ? `Rating at ${about}` : 'Rating'}</Heading>
       <RatingCurve {...rating} />
       <View testID="rating-table" role="table" aria-label="Rating">
         <TableRow cells={rating.headings} role="columnheader" variant="small" ink="soft" />

@@ -17,7 +17,7 @@ const useStyles = themedStyles(() => ({ sheet: { alignItems: 'center' } }));
 export function RatingCurve({ headings: [levelTitle, flowTitle], curve, point }) {
   const theme = useTheme();
   const [mostLevel, mostFlow] = [0, 1].map((axis) => Math.max(...curve.map((pair) => pair[axis])));
-  const x = scaleLinear([0, mostLevel], [PLOT.left, PLOT.right]);
+  const x = scaleLinear([curve[0][0], mostLevel], [PLOT.left, PLOT.right]);
   const y = scaleLinear([0, mostFlow], [PLOT.bottom, PLOT.top]).nice(TICKS);
   const [markX, markY] = [x(point[0]), y(point[1])];
 

@@ -1,76 +1,106 @@
 import { memo } from 'react';
-import { withUnit } from '../../hydraulics';
+import { amountOf } from '../../hydraulics';
 import { space } from '../../styles/tokens';
-import { View } from '../device/primitives';
+import { ChoiceSegments } from '../base/Segments';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
+import { View } from '../device/primitives';
 import { Touchable } from '../touch/Touchable';
+
+const ROOMY_COLUMNS = 3;
 
 const useStyles = themedStyles((theme) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 2,
+    columnGap: space.xs,
     paddingLeft: space.l,
-    paddingRight: space.m,
+    paddingRight: space.s,
     ...ruled(theme),
   },
-  chosen: { backgroundColor: theme.sunken },
-  name: { flex: 1.15 },
+  heading: { paddingVertical: 2 },
+  withChoice: { paddingLeft: space.s },
+  marked: { backgroundColor: theme.sunken },
+  name: { width: 76 },
+  // As wide as the series' two segments, so that the columns stay under their headings.
+  nameByChoice: { width: 100 },
+  choice: { width: 100 + space.s },
   cell: { flex: 1, textAlign: 'right' },
 }));
 
-function SizeRow({ id, values, text, unit, readings, isChosen, isOverfull, columns, onChoose }) {
+/** With a further column there is no room for a velocity's unit in each cell, so it moves to the heading. */
+const isTight = ({ columns }) => columns.length > ROOMY_COLUMNS;
+const hasUnitInHeading = (sizes, unit) => isTight(sizes) && unit !== '%';
+
+const flagged = (text, isMissed) => (isMissed ? `${text} !` : text);
+
+function SizeRow({ row, sizes, onChoose }) {
+  const { columns, isTheAnswer, choice } = sizes;
   const styles = useStyles();
-  const look = { variant: isChosen ? 'control' : 'unit', ink: isOverfull ? 'invalid' : 'plain' };
-  const [mark, verdict] =
-    (isOverfull && [' !', 'above its full flow']) || (isChosen && [' ✓', 'does the job']) || [];
-  const amounts = readings.map((reading) => withUnit(reading.text, reading.unit));
+  const { id, values, text, unit, isMarked, isMissed, cells } = row;
+  const variant = isMarked ? 'control' : 'unit';
+  const cellVariant = isTight(sizes) ? (isMarked ? 'smallStrong' : 'small') : variant;
+  const inkOf = (misses) => (misses ? 'invalid' : 'plain');
   const spoken = [
-    withUnit(text, unit),
-    verdict,
-    ...amounts.map((amount, index) => `${amount} ${columns[index]}`),
+    amountOf(row),
+    isMarked && (isTheAnswer ? 'the standard size' : 'this pipe'),
+    isMissed && 'under the least diameter',
+    ...cells.map(
+      (cell, index) => cell && `${columns[index].heading} ${amountOf(cell)}${cell.isMissed ? ' misses' : ''}`,
+    ),
   ];
   return (
     <Touchable
       testID={`size-${id}`}
       aria-label={spoken.filter(Boolean).join(', ')}
-      style={[styles.row, isChosen && styles.chosen]}
+      style={[styles.row, isMarked && styles.marked]}
       onPress={() => onChoose(values)}
     >
-      <Text {...look} style={styles.name}>
-        {isChosen ? (
-          <Text {...look} testID="value-standardDiameter">
+      <Text variant={variant} ink={inkOf(isMissed)} style={choice ? styles.nameByChoice : styles.name}>
+        {isMarked && isTheAnswer ? (
+          <Text variant={variant} testID="value-standardDiameter">
             {text}
           </Text>
         ) : (
           text
         )}
-        {` ${unit}${mark ?? ''}`}
+        {flagged(` ${unit}`, isMissed)}
       </Text>
-      {columns.map((heading, index) => (
-        <Text key={heading} {...look} style={styles.cell}>
-          {amounts[index] ?? '–'}
+      {cells.map((cell, index) => (
+        <Text key={index} variant={cellVariant} ink={inkOf(cell.isMissed)} style={styles.cell}>
+          {cell
+            ? flagged(hasUnitInHeading(sizes, cell.unit) ? cell.text : amountOf(cell), cell.isMissed)
+            : '–'}
         </Text>
       ))}
     </Touchable>
   );
 }
 
-/** Standard sizes at this flow. A tap solves the depth in one. */
-export const SizeList = memo(function SizeList({ sizes, onChoose }) {
+/** Sizes at this flow. A tap solves the depth in one. In SI the heading holds the choice of series. */
+export const SizeList = memo(function SizeList({ sizes, choices, onChoose, onChoices }) {
   const styles = useStyles();
+  const { choice } = sizes;
   return (
     <>
-      <View aria-hidden style={styles.row}>
-        {[sizes.heading, ...sizes.columns].map((heading, index) => (
-          <Text key={heading} variant="small" ink="soft" style={index ? styles.cell : styles.name}>
-            {heading}
+      <View style={[styles.row, choice ? styles.withChoice : styles.heading]}>
+        {choice ? (
+          <View style={styles.choice}>
+            <ChoiceSegments choice={choice} choices={choices} onChoices={onChoices} />
+          </View>
+        ) : (
+          <Text variant="small" ink="soft" aria-hidden style={styles.name}>
+            {sizes.heading}
+          </Text>
+        )}
+        {sizes.columns.map(({ heading, unit }) => (
+          <Text key={heading} variant="small" ink="soft" aria-hidden style={styles.cell}>
+            {hasUnitInHeading(sizes, unit) ? `${heading} (${unit})` : heading}
           </Text>
         ))}
       </View>
-      {sizes.rows.map((row) => (
-        <SizeRow key={row.id} {...row} columns={sizes.columns} onChoose={onChoose} />
+      {sizes.rows.map((row, place) => (
+        <SizeRow key={place} row={row} sizes={sizes} onChoose={onChoose} />
       ))}
     </>
   );

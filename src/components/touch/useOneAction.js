@@ -1,7 +1,7 @@
 // A tap is { x, y, landedAt, liftedAt }, with times from its events, which a slow frame does not stretch.
 import { useState } from 'react';
 
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 const FINGERTIP = 32;
 
 export const isWithinFingertip = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) < FINGERTIP;

@@ -1,19 +1,30 @@
-// Ways on from a failure, each found by asking the solver. A definition's `remedies` are the inputs that add capacity.
-import { fromSI, toSI, unitsOf } from '../quantities/units.js';
-import { variableOf } from '../quantities/variables.js';
-import { planOf, quantitiesGiven } from '../solving/plan.js';
-import { exceeds } from '../solving/rootFinder.js';
-import { solve } from '../solving/solve.js';
-import { firstThat } from './firstThat.js';
+// Ways on from an overflow or a missed check, each found by asking the solver.
+import { fromSI, toSI } from '../quantities/units.js';
+import { rangeProblem, variableOf } from '../quantities/variables.js';
+import { limitOf, passesCapacity } from '../solving/judge.js';
+import { planOf } from '../solving/plan.js';
+import { solveWith } from '../solving/results.js';
+import { nearestThat } from './nearestThat.js';
 
-const solveWith = (request, changes) => solve({ ...request, inputs: { ...request.inputs, ...changes } });
-
-/** Whether the flow passes a crown, a wall top or what a part-full opening can take. */
+/** Whether the flow passes a crown, a bank or what a part-full opening can take. */
 const overflows = ({ limitSide, bound }) => limitSide === 'most' && Boolean(bound?.limitKey);
 
-const hasRoom = (result) => !overflows(result) && !exceeds(result.outputs?.flowRatio, 1);
+const OVERFLOW = 'overflow';
+
+/** The keys of the checks that a result misses and that changing `key` must mend. */
+function missesOf(result, structure, key) {
+  if (overflows(result)) return [OVERFLOW];
+  const isSize = key === structure.rating.topKey;
+  function counts(check) {
+    const { isCapacity, bounds } = limitOf(structure, check.key);
+    const isBetweenInputs = check.key in result.inputs && bounds in result.inputs;
+    return isSize ? isCapacity : !isBetweenInputs;
+  }
+  return (result.checks ?? []).filter((check) => !check.passes && counts(check)).map((check) => check.key);
+}
 
 const PER_DECADE = 900;
+const MOST_STEPS = 12 * PER_DECADE;
 
 /** The numbers of three digits in order, with 1.00 as the 0th. */
 function threeDigitNumber(index) {
@@ -21,56 +32,76 @@ function threeDigitNumber(index) {
   return Number(`${100 + index - decade * PER_DECADE}e${decade - 2}`);
 }
 
-function leastValueWithRoom(request, variable) {
-  const { base } = unitsOf(variable, request.unitSystem);
-  const given = request.inputs[variable.key];
-  const valueAt = (index) => toSI(threeDigitNumber(index), base);
-  const [from, to] = [given, 10 * variable.max].map(
-    (value) => PER_DECADE * Math.floor(Math.log10(fromSI(value, base))),
-  );
-  const index = firstThat(
-    (trial) => valueAt(trial) > given && hasRoom(solveWith(request, { [variable.key]: valueAt(trial) })),
-    from,
-    to,
-  );
-  return { key: variable.key, values: { [variable.key]: valueAt(index) } };
+/** Where a number falls among them. */
+function placeOf(number) {
+  const [digits, decade] = number.toExponential(9).split('e').map(Number);
+  return decade * PER_DECADE + digits * 100 - 100;
 }
 
-function leastSizeWithRoom(request, { key, listFor }) {
-  const list = listFor(request.inputs, request.unitSystem);
-  const index = firstThat((trial) => hasRoom(solveWith(request, list[trial].values)), 0, list.length - 1);
-  return { key, values: list[index].values, isStandardSize: true };
+/**
+ * Goes one way from the given value until nothing is missed. Each check moves one way with the input, but not all the
+ * same way, so it mends what is missed now and then looks again.
+ */
+function firstThatWorks(missesAt, given) {
+  let step = 0;
+  let missed = given;
+  while (missed.length > 0) {
+    const wanted = missed;
+    step = nearestThat((trial) => !missesAt(trial).some((key) => wanted.includes(key)), step, MOST_STEPS);
+    if (step === undefined) return undefined;
+    missed = missesAt(step);
+  }
+  return step;
 }
 
-/** The nearest size and slope that work, each as { key, values, isStandardSize }. */
-export function fixesFor(request) {
-  if (!overflows(solve(request))) return [];
+function nearestValue(request, result, variable, unit) {
+  const { key } = variable;
   const { structure } = planOf(request);
-  const candidates = [
-    ...(structure.sizes ? [leastSizeWithRoom(request, structure.sizes)] : []),
+  const given = request.inputs[key];
+  const place = placeOf(fromSI(given, unit));
+  const missed = missesOf(result, structure, key);
+  if (missed.length === 0) return [];
+
+  const found = [1, -1].flatMap((way) => {
+    const start = way > 0 ? Math.floor(place + 1e-6) : Math.ceil(place - 1e-6);
+    const valueAt = (step) => toSI(threeDigitNumber(start + way * step), unit);
+    const resultAt = (step) => solveWith(request, { [key]: valueAt(step) });
+    const missesAt = (step) =>
+      rangeProblem(variable, valueAt(step)) ? [] : missesOf(resultAt(step), structure, key);
+    const step = firstThatWorks(missesAt, missed);
+    return step && resultAt(step).status === 'solved' ? valueAt(step) : [];
+  });
+  const change = (value) => Math.abs(Math.log(value / given));
+  return found
+    .sort((a, b) => change(a) - change(b))
+    .slice(0, 1)
+    .map((value) => ({ key, values: { [key]: value } }));
+}
+
+function leastSize(request, result) {
+  const { structure } = planOf(request);
+  const { key, listFor } = structure.sizes;
+  if (missesOf(result, structure, key).length === 0) return [];
+  const size = listFor(request.inputs, request.unitSystem).find(({ values }) => {
+    const { status, checks } = solveWith(request, values);
+    return status === 'solved' && passesCapacity(structure, checks);
+  });
+  return size ? [{ key, values: size.values, isStandardSize: true }] : [];
+}
+
+/**
+ * The least change to each input that works alone, as { key, values, isStandardSize }. `unitOf(variable)` is the unit
+ * in which a value has three digits.
+ */
+export function fixesFor(request, unitOf) {
+  const { structure, solveFor } = planOf(request);
+  const result = solveWith(request);
+  if (!overflows(result) && solveFor !== structure.rating.levelKey) return [];
+  return [
+    ...(structure.sizes ? leastSize(request, result) : []),
     ...structure.remedies
       .filter((key) => key in request.inputs)
-      .map((key) => leastValueWithRoom(request, variableOf(structure, key))),
+      .map((key) => variableOf(structure, key))
+      .flatMap((variable) => nearestValue(request, result, variable, unitOf(variable))),
   ];
-  return candidates.filter(({ values }) => {
-    const result = solveWith(request, values);
-    return result.status === 'solved' && hasRoom(result);
-  });
-}
-
-const FACTORS = [1.1, 1.5, 2, 4, 16, 256, 1e5, 1e10, 1e20];
-const WAYS = { raise: FACTORS, lower: FACTORS.map((factor) => 1 / factor) };
-
-/** The inputs that can each mend a failure alone, as { quantity, way }. */
-export function leversFor(request) {
-  const { limitSide } = solve(request);
-  // A change that fails on the other side has passed through a solution.
-  const mends = (result) =>
-    result.status === 'solved' || (result.limitSide && result.limitSide !== limitSide);
-  return quantitiesGiven(planOf(request), request.inputs).flatMap((quantity) => {
-    if (quantity.key === 'flow') return { quantity, way: limitSide === 'least' ? 'raise' : 'lower' };
-    const scaled = (factor) => solveWith(request, { [quantity.key]: request.inputs[quantity.key] * factor });
-    const way = Object.keys(WAYS).find((name) => WAYS[name].some((factor) => mends(scaled(factor))));
-    return way ? { quantity, way } : [];
-  });
 }

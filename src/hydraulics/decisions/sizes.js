@@ -1,41 +1,44 @@
-// A pipe's definition has `sizes`: { key, heading, listFor(values, unitSystem) }.
+import { exceeds } from '../numerics/rootFinder.js';
 import { planOf } from '../solving/plan.js';
 import { isComplete, solvedValues } from '../solving/results.js';
-import { exceeds } from '../solving/rootFinder.js';
-import { solve } from '../solving/solve.js';
-import { firstThat } from './firstThat.js';
+import { trySize } from '../solving/sizing.js';
+
+const bulkOf = ({ values }) => Object.values(values).reduce((product, axis) => product * axis, 1);
+
+const isSameSize = (a, b) =>
+  Object.keys(a.values).every(
+    (key) => !exceeds(a.values[key], b.values[key]) && !exceeds(b.values[key], a.values[key]),
+  );
+
+/** The pipe that a result is about: the standard size that was found, or the one that was typed. It may have no `id`. */
+function pipeOf({ isSizing }, values, list) {
+  if (isSizing) return list.find((size) => size.values.diameter === values.standardDiameter);
+  const typed = { values: Object.fromEntries(Object.keys(list[0].values).map((key) => [key, values[key]])) };
+  return list.find((size) => isSameSize(size, typed)) ?? typed;
+}
 
 /**
- * For a pipe's size or depth: the standard size that does the job and its neighbours, each at this flow, as
- * { id, values, isChosen, flowRatio, depthRatio, velocity }. One above its peak flow has no depth or velocity.
+ * After a pipe's size or depth: that pipe between the standard sizes on either side, each at this flow, as
+ * { id, values, isMarked, outputs, checks }. Where no standard size will do, just the largest.
  */
 export function sizesFor(calculation) {
-  const { structureType, solveFor, result } = calculation;
-  const { sizes } = planOf(calculation).structure;
-  if (!sizes || ![sizes.key, 'depth'].includes(solveFor) || !isComplete(calculation)) return [];
+  const { solveFor, result } = calculation;
+  const plan = planOf(calculation);
+  const { sizes } = plan.structure;
+  if (!sizes || !(plan.isSizing || solveFor === 'depth') || !isComplete(calculation)) return [];
 
-  const { unitSystem } = result;
-  const { flow, slope, n, ...pipe } = solvedValues(result);
-  const list = sizes.listFor(pipe, unitSystem);
-  const outputsIn = ({ values }, unknown) =>
-    solve({
-      structureType,
-      unitSystem,
-      solveFor: unknown,
-      inputs: { flow, slope, n, depthRatio: 1, ...values },
-    }).outputs;
-  const flowRatioIn = (size) => flow / outputsIn(size, 'flow')?.flow;
-
-  const solvedSize = solveFor === sizes.key ? pipe[solveFor] : 0;
-  const doesTheJob = (index) =>
-    !exceeds(solvedSize, list[index].values[sizes.key]) && !exceeds(flowRatioIn(list[index]), 1);
-  const chosen = firstThat(doesTheJob, 0, list.length);
-
-  return list
-    .slice(Math.max(chosen - 1, 0), chosen + 2)
-    .map((size) => {
-      const { flowRatio = flowRatioIn(size), depthRatio, velocity } = outputsIn(size, 'depth') ?? {};
-      return { ...size, isChosen: size === list[chosen], flowRatio, depthRatio, velocity };
-    })
-    .filter(({ flowRatio }) => Number.isFinite(flowRatio));
+  const values = solvedValues(result);
+  const list = sizes.listFor(values, result.unitSystem);
+  const pipe = pipeOf(plan, values, list);
+  const others = list.filter((size) => size !== pipe);
+  const smaller = pipe ? others.filter((size) => bulkOf(size) < bulkOf(pipe)) : others;
+  return [smaller[smaller.length - 1], pipe, others[smaller.length]]
+    .filter(Boolean)
+    .map((size) => ({
+      id: size.id,
+      values: size.values,
+      isMarked: size === pipe,
+      ...trySize(plan, result, size),
+    }))
+    .filter(({ outputs }) => Number.isFinite(outputs.flowRatio));
 }

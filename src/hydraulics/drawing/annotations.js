@@ -1,9 +1,13 @@
-import { CANVAS, pathThrough } from './canvas.js';
+import { pathThrough } from './canvas.js';
 
 const GAP = 8;
 const TICK = 3;
 const LINE_HEIGHT = 14;
-const INSET = 6;
+const EDGE = 4;
+// Generous for the label font, whose widest common characters are its digits.
+const CHARACTER_WIDTH = 6.6;
+
+const widthOf = (text = '') => text.length * CHARACTER_WIDTH;
 
 const oneLine = ({ title, value }) => (value ? `${title} = ${value}` : title);
 
@@ -64,28 +68,46 @@ export function dimensionMarks(dimensions, toCanvas, surround, name) {
   };
 }
 
-const AT_LEFT = { x: INSET, anchor: 'start' };
-const AT_RIGHT = { x: CANVAS.width - INSET, anchor: 'end' };
-const CORNERS = {
-  topLeft: { ...AT_LEFT, y: LINE_HEIGHT },
-  topRight: { ...AT_RIGHT, y: LINE_HEIGHT },
-  bottomLeft: { ...AT_LEFT, y: CANVAS.height - INSET },
-  bottomRight: { ...AT_RIGHT, y: CANVAS.height - INSET },
-};
+const MOST_SIDE_ROOM = 92;
 
-/** Slopes, angles and areas have no line to measure, so they are named in the corners. */
-export const layOutCallouts = (callouts, name) =>
-  Object.entries(callouts)
-    .filter(([, key]) => key)
-    .map(([corner, key]) => ({ text: oneLine(name(key)), ...CORNERS[corner] }));
+/** The room that each side's labels take. */
+export function marginsFor({ dimensions, callouts }, name) {
+  function beside(dimension) {
+    if (!dimension) return EDGE;
+    const { title, value } = name(dimension[0]);
+    return Math.min(GAP + TICK + EDGE + Math.max(widthOf(title), widthOf(value) * 0.95), MOST_SIDE_ROOM);
+  }
+  const aboveOrBelow = (dimension) => EDGE + 2 + (dimension ? GAP + LINE_HEIGHT : 0);
+  const hasCalloutAbove = callouts.some(([, , place]) => place === 'above');
+  return {
+    left: beside(dimensions.left),
+    right: beside(dimensions.right),
+    top: aboveOrBelow(dimensions.top) + (hasCalloutAbove ? LINE_HEIGHT : 0),
+    bottom: aboveOrBelow(dimensions.bottom),
+  };
+}
 
-// Generous for the label font, whose widest common characters are its digits.
-const CHARACTER_WIDTH = 6.6;
+/** A slope or an angle has no length to measure, so its label stands by its line: above its top, or in the earth beneath. */
+export function calloutLabels(callouts, toCanvas, name, canvas) {
+  let taken = { right: -Infinity, y: -Infinity };
+  return callouts.map(([key, point, place]) => {
+    const { symbol, title, value } = name(key);
+    const text = value ? `${symbol} = ${value}` : title;
+    const [pointX, pointY] = toCanvas(point);
+    const width = widthOf(text);
+    const [wanted, y] = place === 'above' ? [pointX - width / 2, pointY - 6] : [pointX + 4, pointY + 12];
+    const clear = Math.abs(y - taken.y) < LINE_HEIGHT ? taken.right + GAP : 0;
+    const x = Math.min(Math.max(wanted, clear, 0), canvas.width - width);
+    taken = { right: x + width, y };
+    return { text, x: x + width / 2, y, anchor: 'middle' };
+  });
+}
+
 const SHARE_LEFT_OF_X = { start: 0, middle: 0.5, end: 1 };
 
 /** Slides a label sideways until all of it is on the canvas. */
-export function keptOnCanvas(label) {
-  const width = label.text.length * CHARACTER_WIDTH;
+export function keptOnCanvas(label, canvas) {
+  const width = widthOf(label.text);
   const toLeft = width * SHARE_LEFT_OF_X[label.anchor];
-  return { ...label, x: Math.min(Math.max(label.x, toLeft), CANVAS.width - width + toLeft) };
+  return { ...label, x: Math.min(Math.max(label.x, toLeft), canvas.width - width + toLeft) };
 }

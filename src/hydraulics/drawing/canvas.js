@@ -1,7 +1,11 @@
-export const CANVAS = { width: 340, height: 176 };
+export const CANVASES = {
+  whole: { width: 340, height: 172 },
+  // For a sketch, in the little room above the pad.
+  low: { width: 340, height: 124 },
+  // For a drawing that stands beside the outputs.
+  narrow: { width: 250, height: 120 },
+};
 
-// Room is left around the section for its dimensions and their labels.
-const MARGIN = { side: 81, bare: 13, top: 32, bottom: 40 };
 const LEAST_HEIGHT = 36;
 const EXAGGERATED_HEIGHT = 84;
 const MOST_EXAGGERATION = 1e9;
@@ -13,31 +17,27 @@ function roundFactor(limit) {
 }
 
 /**
- * Scales an outline into the canvas, inside a `border` of earth, plate or tank. An open section too flat to read is
- * stretched upward by a round factor.
+ * Scales an outline into a canvas, inside `margins` of points. An open section too flat to read is stretched upward by
+ * a round factor.
  */
-export function fitToCanvas({ section, height, poolLevel = 0, isClosed, dimensions, callouts }, border) {
-  const xs = section.bed(height).map(([x]) => x);
+export function fitToCanvas({ wall, height, poolLevel = 0, isClosed }, canvas, margins) {
+  const xs = wall.map(([x]) => x);
   const least = Math.min(...xs);
   const width = Math.max(...xs) - least;
   const tall = Math.max(height, poolLevel);
 
-  const leftmost = MARGIN.side + border.left;
-  const roomAcross = CANVAS.width - leftmost - border.right - (dimensions.right ? MARGIN.side : MARGIN.bare);
-  const roomUp = CANVAS.height - MARGIN.top - MARGIN.bottom;
-  // A dimension and a callout below the section need two lines.
-  const mostUp = callouts?.bottomLeft ? EXAGGERATED_HEIGHT : roomUp;
-  const scale = Math.min(roomAcross / width, mostUp / tall);
+  const roomAcross = canvas.width - margins.left - margins.right;
+  const roomUp = canvas.height - margins.top - margins.bottom;
+  const scale = Math.min(roomAcross / width, roomUp / tall);
   const isFlat = !isClosed && tall * scale < LEAST_HEIGHT;
   const exaggeration = isFlat
-    ? roundFactor(Math.min(EXAGGERATED_HEIGHT / (tall * scale), MOST_EXAGGERATION))
+    ? roundFactor(Math.min(Math.min(EXAGGERATED_HEIGHT, roomUp) / (tall * scale), MOST_EXAGGERATION))
     : 1;
 
   const drawnWidth = width * scale;
   const drawnHeight = tall * scale * exaggeration;
-  const centred = (CANVAS.width - drawnWidth) / 2;
-  const left = Math.max(centred, leftmost);
-  const top = MARGIN.top + (roomUp - drawnHeight) / 2;
+  const left = margins.left + (roomAcross - drawnWidth) / 2;
+  const top = margins.top + (roomUp - drawnHeight) / 2;
   const bottom = top + drawnHeight;
   return {
     exaggeration,

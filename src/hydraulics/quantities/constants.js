@@ -6,6 +6,10 @@ export const CONSTANTS = {
   manning: { symbol: 'k', name: 'Manning unit constant', US: 1.486, SI: 1, usUnit: FOOT ** (1 / 3) },
   gutter: { symbol: 'Ku', name: 'Gutter unit constant', US: 0.56, SI: 0.376, usUnit: FOOT ** (1 / 3) },
   weir: { symbol: 'Cw', name: 'Weir coefficient', US: 3.33, SI: 1.84, usUnit: FOOT ** (1 / 2) },
+  broadWeir: { symbol: 'Cw', name: 'Broad crest coefficient', US: 2.63, SI: 1.45, usUnit: FOOT ** (1 / 2) },
+  // The two terms of a sharp crest's coefficient from its height, which its formula prints.
+  crestBase: { US: 3.27, SI: 1.81, usUnit: FOOT ** (1 / 2) },
+  crestGain: { US: 0.4, SI: 0.22, usUnit: FOOT ** (1 / 2) },
   cipolletti: { symbol: 'C', name: 'Cipolletti coefficient', US: 3.367, SI: 1.859, usUnit: FOOT ** (1 / 2) },
   gravity: {
     symbol: 'g',

@@ -6,37 +6,47 @@ export const POUND_FORCE = 4.4482216152605;
 const US_GALLON = 231 * INCH ** 3;
 
 /**
- * `name` is stored with each entry, so it never changes. `size` is one of the unit, in SI. `mark` is another way to
- * type it, and `readUpTo` the most that anyone would say in it.
+ * `name` is stored with each entry, so it never changes. `size` is one of the unit, in SI. `spellings` are other ways to
+ * type it, and `readUpTo` the most, in SI, that anyone would say in it unasked.
  */
 const unit = (name, size = 1, more) => ({ name, label: name, size, ...more });
 const inBothSystems = (base) => ({ US: { base }, SI: { base } });
 
 const percent = unit('%', 0.01, { readUpTo: Infinity });
+const oneIn = unit('1 in', 1, { isReciprocal: true });
 
-// Results are shown in the `base` unit, and read a second time in the `small` one.
+// By dimension, system and kind. The formulas take the `base` unit, and a result is read a second time in the `small`.
 const UNITS = {
   length: {
-    US: { base: unit('ft', FOOT, { mark: "'" }), small: unit('in', INCH, { mark: '"', readUpTo: 200 }) },
-    SI: { base: unit('m'), small: unit('mm', 1e-3, { readUpTo: 5000 }) },
+    US: {
+      base: unit('ft', FOOT, { spellings: ["'", 'feet', 'foot'] }),
+      small: unit('in', INCH, { spellings: ['"', 'inch', 'inches'], readUpTo: 1 }),
+    },
+    SI: { base: unit('m'), small: unit('mm', 1e-3, { readUpTo: 1 }) },
   },
   area: {
-    US: { base: unit('ft²', FOOT ** 2), small: unit('in²', INCH ** 2, { readUpTo: 1000 }) },
-    SI: { base: unit('m²'), small: unit('mm²', 1e-6, { readUpTo: 1e5 }) },
+    US: { base: unit('ft²', FOOT ** 2), small: unit('in²', INCH ** 2, { readUpTo: 0.1 }) },
+    SI: { base: unit('m²'), small: unit('mm²', 1e-6, { readUpTo: 0.1 }) },
   },
   flow: {
     US: {
       base: unit('cfs', FOOT ** 3),
-      small: unit('gpm', US_GALLON / 60, { readUpTo: 5e4 }),
+      small: unit('gpm', US_GALLON / 60, { readUpTo: 0.15 }),
       daily: unit('MGD', (1e6 * US_GALLON) / 86400),
     },
-    SI: { base: unit('m³/s'), small: unit('L/s', 1e-3, { readUpTo: 1e4 }) },
+    SI: { base: unit('m³/s'), small: unit('L/s', 1e-3, { readUpTo: 1 }) },
   },
-  slope: { US: { base: unit('ft/ft'), small: percent }, SI: { base: unit('m/m'), small: percent } },
-  velocity: { US: { base: unit('ft/s', FOOT) }, SI: { base: unit('m/s') } },
-  stress: { US: { base: unit('lb/ft²', POUND_FORCE / FOOT ** 2) }, SI: { base: unit('Pa') } },
+  slope: {
+    US: { base: unit('ft/ft'), small: percent },
+    SI: { base: unit('m/m'), small: percent, reciprocal: oneIn },
+  },
+  velocity: { US: { base: unit('ft/s', FOOT, { spellings: ['fps'] }) }, SI: { base: unit('m/s') } },
+  stress: {
+    US: { base: unit('lb/ft²', POUND_FORCE / FOOT ** 2, { spellings: ['psf'] }) },
+    SI: { base: unit('Pa') },
+  },
   sideSlope: inBothSystems(unit('H : 1V')),
-  angle: inBothSystems(unit('deg')),
+  angle: inBothSystems(unit('deg', 1, { spellings: ['°'] })),
   share: inBothSystems(percent),
   dimensionless: inBothSystems(unit('')),
 };
@@ -48,26 +58,38 @@ function weirCoefficientUnit(exponent, unitSystem) {
   return unit(`${name}^(2-e)/s`, size ** (2 - exponent), { label: `${name}^${power}/s` });
 }
 
-/** A quantity's { base, small, daily } units. `values` matters where the unit rests on another variable. */
+/** A quantity's units by kind. `values` matters where the unit rests on another variable. */
 export const unitsOf = (quantity, unitSystem, values) =>
   quantity.dimension === 'coefficient'
     ? { base: weirCoefficientUnit(quantity.exponentOf(values), unitSystem) }
     : UNITS[quantity.dimension][unitSystem];
 
-const everyUnit = (quantity, values) =>
-  UNIT_SYSTEMS.flatMap((system) => Object.entries(unitsOf(quantity, system, values)));
-
-export const unitNamed = (quantity, name, values) =>
-  everyUnit(quantity, values).find(([, candidate]) => candidate.name === name)?.[1];
-
-/** The named unit, or what does its job in `unitSystem`: mm for in, L/s for gpm. */
-export function counterpartOf(quantity, name, unitSystem, values) {
-  const [job] = everyUnit(quantity, values).find(([, candidate]) => candidate.name === name) ?? [];
-  const units = unitsOf(quantity, unitSystem, values);
-  return units[job] ?? units.base;
+/** The named unit as { unitSystem, kind, unit }. One that both systems have is found in the `likeliest`. */
+export function findUnit(quantity, name, values, likeliest = 'US') {
+  for (const unitSystem of [likeliest, likeliest === 'US' ? 'SI' : 'US']) {
+    const units = unitsOf(quantity, unitSystem, values);
+    for (const kind in units) if (units[kind].name === name) return { unitSystem, kind, unit: units[kind] };
+  }
+  return undefined;
 }
 
-// Dropping the product's last binary digit makes 24 in and 2 ft the same number.
-export const toSI = (number, { size }) => Number((number * size).toPrecision(15));
+/** The named unit, or the nearest thing to it in `unitSystem`: mm for in, L/s for MGD. With no name, the base unit. */
+export function counterpartOf(quantity, name, unitSystem, values) {
+  const units = unitsOf(quantity, unitSystem, values);
+  const kind = (name && findUnit(quantity, name, values, unitSystem)?.kind) || 'base';
+  return units[kind] ?? units.small;
+}
 
-export const fromSI = (value, { size }) => value / size;
+/** Whether a unit's label stands before its number, as in "1 in 200". */
+export const leadsNumber = (label) => label === oneIn.label;
+
+// "1 in 0" must be a number that can be stored, and refused.
+const STEEPEST = 1e300;
+
+export function toSI(number, { size, isReciprocal }) {
+  const value = isReciprocal ? Math.min(1 / number, STEEPEST) : number * size;
+  // Dropping the last binary digit makes 24 in and 2 ft the same number.
+  return Number(value.toPrecision(15));
+}
+
+export const fromSI = (value, { size, isReciprocal }) => (isReciprocal ? 1 / value : value / size);

@@ -1,7 +1,7 @@
 import { trapezoid } from './trapezoid.js';
 
-// A closed section also has a `crown`, the `highestSurface` at which its water is still free, and the `peakDepth()`
-// at which it carries most.
+// A closed section also has a `crown`, the `highestSurface` at which its water is still free, the `peakDepth()` at
+// which it carries most, and the `fastestDepth()` at which its hydraulic radius is greatest.
 
 /** Within rounding of the crown a section is full, and must not report a sliver of free surface. */
 export const reachesCrown = (depth, crown) => depth > crown * (1 - 1e-14);
@@ -21,6 +21,10 @@ class Box {
   }
 
   peakDepth() {
+    return this.highestSurface;
+  }
+
+  fastestDepth() {
     return this.highestSurface;
   }
 

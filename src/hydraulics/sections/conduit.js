@@ -1,4 +1,4 @@
-import { findRoot } from '../solving/rootFinder.js';
+import { findRoot } from '../numerics/rootFinder.js';
 import { reachesCrown } from './box.js';
 
 const SLICES = 200;
@@ -6,7 +6,7 @@ const DRAWN_SEGMENTS = 72;
 
 /**
  * A closed section with x = (span/2)·sin φ and y = (rise/2)·(1 − cos φ).
- * `measure(span, rise, φ)` gives the area and perimeter from the invert up to φ on both sides.
+ * `measure(span, rise, φ, sin 2φ)` gives the area and perimeter from the invert up to φ on both sides.
  */
 class Conduit {
   constructor(span, rise, measure, knownPeak) {
@@ -28,8 +28,10 @@ class Conduit {
 
   at(depth) {
     const { span, crown: rise } = this;
-    const { area, wettedPerimeter } = this.measure(span, rise, this.angleAt(depth));
-    return { area, wettedPerimeter, topWidth: ((2 * span) / rise) * Math.sqrt(depth * this.airAbove(depth)) };
+    const sine = (2 * Math.sqrt(depth * this.airAbove(depth))) / rise;
+    const cosine = 1 - (2 * depth) / rise;
+    const { area, wettedPerimeter } = this.measure(span, rise, this.angleAt(depth), 2 * sine * cosine);
+    return { area, wettedPerimeter, topWidth: span * sine };
   }
 
   // Manning flow goes as A^(5/3)/P^(2/3), so it peaks where 2·(dP/dy)/P has risen to 5·T/A.
@@ -41,10 +43,19 @@ class Conduit {
     return (2 * perimeterPerDepth * area) / (5 * topWidth * wettedPerimeter);
   }
 
-  peakDepth() {
+  depthAtFriction(overGain) {
     const { crown } = this;
-    this.peak ??= crown - findRoot((air) => this.frictionOverGain(crown - air), 1, crown / 100, crown / 4);
+    return crown - findRoot((air) => this.frictionOverGain(crown - air), overGain, crown / 100, crown / 2);
+  }
+
+  peakDepth() {
+    this.peak ??= this.depthAtFriction(1);
     return this.peak;
+  }
+
+  // A/P peaks where (dP/dy)/P has risen to T/A.
+  fastestDepth() {
+    return this.depthAtFriction(2 / 5);
   }
 
   bed(depth) {
@@ -57,14 +68,14 @@ class Conduit {
 }
 
 // The subtraction cancels at small angles, where its series is exact to rounding.
-function angleLessSine(angle) {
-  if (angle >= 0.01) return angle - Math.sin(angle);
+function angleLessSine(angle, sine) {
+  if (angle >= 0.01) return angle - sine;
   const square = angle * angle;
   return ((angle * square) / 6) * (1 - square / 20 + (square * square) / 840);
 }
 
-const measureCircle = (diameter, rise, angle) => ({
-  area: ((diameter * diameter) / 8) * angleLessSine(2 * angle),
+const measureCircle = (diameter, rise, angle, sineOfTwice) => ({
+  area: ((diameter * diameter) / 8) * angleLessSine(2 * angle, sineOfTwice),
   wettedPerimeter: diameter * angle,
 });
 

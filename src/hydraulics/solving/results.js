@@ -1,6 +1,6 @@
-// A calculation is { structureType, choices, solveFor, unitSystem, entries, result }, where `unitSystem` is the one on
-// screen and `result` is null or what `solve` gave.
+// For a calculation that has a result. services/records/calculation.js declares a calculation's parts.
 import { planOf } from './plan.js';
+import { solve } from './solve.js';
 
 /** Every value of a result, given and found. */
 export const solvedValues = (result) => ({ ...result.outputs, ...result.inputs });
@@ -13,10 +13,7 @@ export function isComplete(calculation) {
 }
 
 /** What to give `solve` to work a result out again, in the units on screen. */
-export const requestOf = ({ structureType, choices, solveFor, unitSystem, result }) => ({
-  structureType,
-  choices,
-  solveFor,
-  unitSystem,
-  inputs: result.inputs,
-});
+export const requestOf = (calculation) => ({ ...calculation, inputs: calculation.result.inputs });
+
+export const solveWith = (request, changes) =>
+  solve({ ...request, inputs: { ...request.inputs, ...changes } });

@@ -1,43 +1,53 @@
 import { CONSTANTS_IN_SI } from '../quantities/constants.js';
+import { rangeProblem } from '../quantities/variables.js';
 
-export function rangeProblem({ min, includesMin, max }, value) {
-  if (!Number.isFinite(value)) return { code: 'not-a-number' };
-  if (value < min || (value === min && !includesMin)) return { code: 'too-small' };
-  if (value > max) return { code: 'too-large' };
+/** A field cut down to what is checked. Objects of one shape are several times quicker to read than a definition's. */
+export const checklistFor = (fields) =>
+  fields.map(({ key, role, quantities }) => ({
+    key,
+    isRequired: role === 'required',
+    assumed: quantities.find((quantity) => quantity.default),
+    ranges: quantities.map(({ key: quantity, min, max, includesMin = false }) => ({
+      key: quantity,
+      min,
+      max,
+      includesMin,
+    })),
+  }));
+
+/** Velocity can stand in either of two rows, and the first takes it. */
+function firstGiven(ranges, inputs, taken) {
+  for (const range of ranges) {
+    const value = inputs[range.key];
+    if (value !== undefined && value !== null && (range === ranges[0] || !(range.key in taken))) return range;
+  }
   return undefined;
 }
 
-const isGiven = (value) => value !== undefined && value !== null;
-
 /**
  * Picks what a calculation works from: for each field the first of its quantities that is given, or else its default.
- * Gives { values, problems } by quantity. With no problems it can be solved.
+ * Gives those `values` and, unless it can be solved, its `problems` by quantity.
  */
-export function checkInputs({ structure, solveFor, inputFields }, unitSystem, inputs) {
+export function checkInputs({ structure, solveFor, checklist }, unitSystem, inputs) {
   const values = {};
-  const problems = {};
-  let inRange = values;
-  // Velocity can stand in either of two rows, and the first takes it.
-  const isFree = ({ key }) => isGiven(inputs[key]) && values[key] === undefined;
+  let problems;
 
-  for (const { key, role, quantities } of inputFields) {
-    const given = quantities.find(isFree);
+  for (const { key, isRequired, assumed, ranges } of checklist) {
+    const given = firstGiven(ranges, inputs, values);
     if (given) {
       const value = inputs[given.key];
       values[given.key] = value;
       const problem = rangeProblem(given, value);
-      if (problem) problems[given.key] = problem;
-    } else if (role === 'required') {
-      problems[key] = { code: 'missing' };
-    } else {
-      const assumed = quantities.find((quantity) => quantity.default);
-      if (assumed) values[assumed.key] = assumed.default(CONSTANTS_IN_SI[unitSystem]);
-    }
+      if (problem) problems = { ...problems, [given.key]: problem };
+    } else if (isRequired) problems = { ...problems, [key]: { code: 'missing' } };
+    else if (assumed) values[assumed.key] = assumed.default(CONSTANTS_IN_SI[unitSystem], inputs);
   }
 
+  let inRange = values;
   for (const key in problems) inRange = { ...inRange, [key]: undefined };
-  for (const { code, keys, isBroken } of structure.rules) {
-    if (isBroken(inRange, solveFor)) keys.forEach((key) => (problems[key] = { code }));
+  for (const rule of structure.rules) {
+    if (!rule.isBroken(inRange, solveFor)) continue;
+    for (const key of rule.keys) problems = { ...problems, [key]: { code: rule.code } };
   }
   return { values, problems };
 }

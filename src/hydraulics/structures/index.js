@@ -1,22 +1,10 @@
-import { rectChannel, trapChannel, vChannel } from './channels.js';
-import { gutterComposite, gutterUniform } from './gutters.js';
-import { orificeCircular, orificeGeneric, orificeRect } from './orifices.js';
-import { circularPipe, ellipticalPipe } from './pipes.js';
-import { weirCipolletti, weirGeneric, weirRect, weirVNotch } from './weirs.js';
-
-const OPTIONAL_PARTS = { standIns: [], rules: [], notes: [], remedies: [], constants: [], choices: {} };
-
-/** A whole structure for each option of a definition's choice, with that option's parts laid over the shared ones. */
-function variantsOf(definition) {
-  const shared = { ...OPTIONAL_PARTS, ...definition };
-  if (!definition.choice) return [shared];
-  const { key, options } = definition.choice;
-  return Object.entries(options).map(([value, parts]) => ({
-    ...shared,
-    ...parts,
-    choices: { [key]: value },
-  }));
-}
+import { choiceTreeOf } from './definition.js';
+import { gutterComposite, gutterUniform } from './gutters/gutters.js';
+import { orificeCircular, orificeGeneric, orificeRect } from './orifices/orifices.js';
+import { rectChannel, trapChannel, vChannel } from './uniformFlow/channels.js';
+import { circularPipe, ellipticalPipe } from './uniformFlow/pipes.js';
+import { weirRect } from './weirs/rectangular.js';
+import { weirCipolletti, weirGeneric, weirVNotch } from './weirs/weirs.js';
 
 const DEFINITIONS = [
   ...[circularPipe, ellipticalPipe, rectChannel, trapChannel, vChannel].map((only) => [only.name, [only]]),
@@ -25,20 +13,25 @@ const DEFINITIONS = [
   ['Orifice', [orificeRect, orificeCircular, orificeGeneric]],
 ];
 
-const VARIANTS = new Map(
+const TREES = new Map(
   DEFINITIONS.flatMap(([, members]) => members).map((definition) => [
     definition.type,
-    variantsOf(definition),
+    choiceTreeOf(definition),
   ]),
 );
 
-/** A structure under its `choices`. A choice that is left out takes its first option. */
-export function structureOf(structureType, choices) {
-  const variants = VARIANTS.get(structureType);
-  const key = variants?.[0].choice?.key;
-  const value = key && choices?.[key];
-  return value ? variants.find((variant) => variant.choices[key] === value) : variants?.[0];
+/** Where `choices` lead: to a { structure }, or to the { key } of one that names no option. */
+export function followChoices(structureType, choices) {
+  let node = TREES.get(structureType) ?? { key: 'structureType' };
+  while (node.branches) {
+    const value = choices?.[node.key];
+    node = value ? (node.branches.get(value) ?? { key: node.key }) : node.first;
+  }
+  return node;
 }
+
+/** A structure under its `choices`. A choice that is left out takes its first option. */
+export const structureOf = (structureType, choices) => followChoices(structureType, choices).structure;
 
 export const FAMILIES = DEFINITIONS.map(([name, members]) => ({
   name,

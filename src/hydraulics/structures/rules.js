@@ -4,7 +4,7 @@
 // Unit conversions may differ in the last binary digits, which must not put a pipe over its own crown.
 const ROUNDING = 1e-12;
 
-export const atMost = (key, limitKey) => ({
+export const notAbove = (key, limitKey) => ({
   code: 'above-other',
   keys: [key],
   isBroken: (values) => values[key] > values[limitKey] * (1 + ROUNDING),

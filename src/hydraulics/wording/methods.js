@@ -1,5 +1,4 @@
-// How a structure is calculated, for Info and the report. One of its `formulas` is a line, or
-// { when, applies({ values, constants, solveFor }), lines } for those that hold only sometimes.
+// How a structure is calculated, for Info and the report.
 import { CONSTANTS, CONSTANTS_IN_SI } from '../quantities/constants.js';
 import { planOf } from '../solving/plan.js';
 import { solvedValues } from '../solving/results.js';

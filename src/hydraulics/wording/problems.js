@@ -22,7 +22,9 @@ export function problemText(structure, quantity, { code }, values, reader) {
     return `${nameOf(other)}, ${reader.limit(other, values[key], limitSide, OTHER_FIELD_DIGITS)}`;
   }
 
-  const rule = structure.rules.find((candidate) => candidate.code === code);
+  const rule = structure.rules.find(
+    (candidate) => candidate.code === code && candidate.keys.includes(quantity.key),
+  );
   if (rule) return rule.sentence(quote);
   if (quantity.isMaxRemote && (code === 'too-large' || quantity.min < 0))
     return 'Too large for any real structure.';

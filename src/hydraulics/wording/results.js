@@ -1,18 +1,18 @@
-import { noteSentences } from '../notes.js';
 import { quantityOf, variableOf } from '../quantities/variables.js';
 import { planOf } from '../solving/plan.js';
 import { solvedValues } from '../solving/results.js';
+import { noteSentences } from '../structures/notes.js';
 import { formatBrief } from './numbers.js';
-import { createReader, titleOf } from './readings.js';
+import { amountOf, createReader, readSize, titleOf } from './readings.js';
 
 const CRITICAL_BAND = 5e-4;
 const NEAR_CRITICAL_BAND = 0.1;
 
 // A variable that was stood in for is read next after these.
-const LEADING_OUTPUTS = ['velocity', 'froude'];
+const LEADING_OUTPUTS = ['velocity', 'froude', 'freeboard', 'depthWithFreeboard'];
 
-export const resultReader = ({ unitSystem, result }, decimals, significant) =>
-  createReader({ unitSystem, decimals, significant, values: solvedValues(result) });
+export const resultReader = ({ unitSystem, units, result }, decimals, significant) =>
+  createReader({ unitSystem, units, decimals, significant, values: solvedValues(result) });
 
 function regimeOf({ froude, depthRatio }) {
   if (froude === undefined) return depthRatio === 1 ? 'Flowing full' : undefined;
@@ -21,14 +21,12 @@ function regimeOf({ froude, depthRatio }) {
   return Math.abs(froude - 1) < NEAR_CRITICAL_BAND ? `${regime} flow, near critical` : `${regime} flow`;
 }
 
-const isSizing = ({ structure, solveFor }) => structure.sizes?.key === solveFor;
-
 /** Whether a pipe was sized for a depth, which may be an entry left from another unknown. */
 export const isSizedForDepth = (calculation) =>
-  isSizing(planOf(calculation)) && calculation.result?.inputs.depth !== undefined;
+  planOf(calculation).isSizing && calculation.result?.inputs.depth !== undefined;
 
 function remarksOn(plan, { inputs, outputs }, reader) {
-  if (!isSizing(plan)) return [regimeOf(outputs)];
+  if (!plan.isSizing) return [regimeOf(outputs), plan.unknown.remarkOn?.({ ...outputs, ...inputs })];
   const { depth, depthRatio = 1 } = inputs;
   if (depth !== undefined)
     return [
@@ -37,7 +35,7 @@ function remarksOn(plan, { inputs, outputs }, reader) {
     ];
   return depthRatio === 1
     ? ['Sized flowing full']
-    : [`Sized flowing ${formatBrief(depthRatio * 100)}% full`, regimeOf(outputs)];
+    : [`Sized for ${formatBrief(depthRatio * 100)} % full`, regimeOf(outputs)];
 }
 
 /** The unknown's reading, with `remarks`: the regime, and what a pipe was sized for. */
@@ -51,6 +49,15 @@ export function describeAnswer(calculation, decimals) {
   };
 }
 
+/** A sized pipe's outputs are of the solved diameter and not of the standard size: "D = 1.796 ft". */
+export function describeSolvedPipe(calculation, decimals) {
+  const { isSizing, unknown } = planOf(calculation);
+  const { outputs } = calculation.result;
+  return isSizing
+    ? `${unknown.symbol} = ${resultReader(calculation, decimals).inWords(unknown, outputs[unknown.key])}`
+    : undefined;
+}
+
 /** A reading of every output but the answer, the most telling first. */
 export function describeOutputs(calculation, decimals) {
   const { solveFor, result } = calculation;
@@ -60,10 +67,15 @@ export function describeOutputs(calculation, decimals) {
 
   // Such as the depth in a full pipe, or the top width of a rectangle.
   const repeatsRow = ({ key, dimension }) =>
-    Object.entries({ ...result.inputs, [solveFor]: result.outputs[solveFor] }).some(
+    Object.entries({
+      ...result.inputs,
+      [solveFor]: result.outputs[solveFor],
+      velocity: result.outputs.velocity,
+    }).some(
       ([rowKey, value]) =>
         Math.abs(result.outputs[key] / value - 1) < 1e-7 &&
-        quantityOf(structure, rowKey)?.dimension === dimension,
+        quantityOf(structure, rowKey)?.dimension === dimension &&
+        !quantityOf(structure, rowKey).bounds,
     );
 
   function rank(quantity) {
@@ -72,13 +84,20 @@ export function describeOutputs(calculation, decimals) {
     return variableOf(structure, quantity.key) ? 1 : 2;
   }
 
-  return [...structure.variables, ...structure.outputs]
+  function labelOf({ key, label, shortLabel, remarkOn }) {
+    const remark = remarkOn?.(solvedValues(result));
+    if (remark) return `${label}, ${remark.toLowerCase()}`;
+    return variableOf(structure, key) ? label : shortLabel;
+  }
+
+  const ownOutputs = structure.outputs.filter(({ key }) => !variableOf(structure, key));
+  return [...structure.variables, ...ownOutputs]
     .filter(isShown)
     .map((quantity, index) => ({ quantity, index, rank: rank(quantity) }))
     .sort((a, b) => a.rank - b.rank || a.index - b.index)
     .map(({ quantity }) => ({
       ...reader.read(quantity, result.outputs[quantity.key]),
-      label: variableOf(structure, quantity.key) ? quantity.label : quantity.shortLabel,
+      label: labelOf(quantity),
     }));
 }
 
@@ -92,5 +111,8 @@ export function outcomeLine(calculation, decimals) {
   const { solveFor, result } = calculation;
   const { unknown } = planOf(calculation);
   if (result?.status !== 'solved') return `${titleOf(unknown)}: ${result ? 'no solution' : 'not calculated'}`;
-  return `${titleOf(unknown)} = ${resultReader(calculation, decimals).inWords(unknown, result.outputs[solveFor])}`;
+  const reader = resultReader(calculation, decimals);
+  const { standardDiameter: diameter, [solveFor]: answer } = result.outputs;
+  const size = diameter ? `, size ${amountOf(readSize({ diameter }, reader))}` : '';
+  return `${titleOf(unknown)} = ${reader.inWords(unknown, answer)}${size}`;
 }

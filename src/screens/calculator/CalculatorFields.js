@@ -1,32 +1,33 @@
-import { Fragment, memo, useCallback, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { useSelector } from 'react-redux';
+import { Notice } from '../../components/base/Notice';
 import { useReveal } from '../../components/device/RevealingScroll';
 import { AnswerRow } from '../../components/entry/AnswerRow';
 import { Field } from '../../components/entry/Field';
 import { SelectorRows } from '../../components/entry/SelectorRows';
-import { Suggestion } from '../../components/entry/Suggestion';
-import { isSizedForDepth } from '../../hydraulics';
+import { KeptEdits } from '../../components/records/KeptEdits';
+import { DRAFTS_NOT_KEPT } from '../../components/records/storageMessages';
 import {
-  selectCalculation,
+  selectHasKeptEdits,
   selectPlan,
+  selectResult,
   selectResultToReveal,
   selectRows,
 } from '../../store/calculator/selectors';
-import { selectRestorable } from '../../store/draftsSlice';
+import { CalculatorExtras } from './CalculatorExtras';
 import { useCalculatorEvents } from './useCalculatorEvents';
 
-function RestoreOffer() {
+function KeptWork() {
   const events = useCalculatorEvents();
-  const draft = useSelector(selectRestorable);
-  const isRecord = useSelector((state) => selectCalculation(state).record !== null);
-  if (!draft) return null;
+  const hasKeptEdits = useSelector(selectHasKeptEdits);
+  const isNotKept = useSelector(({ drafts }) => ['write-failed', 'read-failed'].includes(drafts.fault));
   return (
-    <Suggestion
-      testID="restore-entries"
-      lead={isRecord ? 'This is as saved.' : undefined}
-      label={isRecord ? 'Restore your unsaved edits' : 'Restore your last entries'}
-      onPress={() => events.draftRestored(draft)}
-    />
+    <>
+      {hasKeptEdits ? (
+        <KeptEdits onRestore={() => events.editsRestored()} onDiscard={() => events.editsDiscarded()} />
+      ) : null}
+      {isNotKept ? <Notice role="alert" {...DRAFTS_NOT_KEPT} /> : null}
+    </>
   );
 }
 
@@ -34,7 +35,7 @@ export const CalculatorFields = memo(function CalculatorFields({ isOnTop, onOpen
   const events = useCalculatorEvents();
   const { structure, solveFor } = useSelector(selectPlan);
   const rows = useSelector(selectRows);
-  const canSizeForFull = useSelector((state) => isSizedForDepth(selectCalculation(state)));
+  const hasResult = useSelector((state) => selectResult(state) !== null);
   const pickMaterial = useCallback(() => onOpen('Roughness'), [onOpen]);
 
   // Calc shows the inputs from the top, as far as that leaves the answer in view.
@@ -44,19 +45,7 @@ export const CalculatorFields = memo(function CalculatorFields({ isOnTop, onOpen
   useReveal(topRef, result);
   useReveal(answerRef, result);
 
-  const answerRow = ({ key, ...row }) => (
-    <Fragment key="answer">
-      <AnswerRow ref={answerRef} name={key} {...row} />
-      {canSizeForFull ? (
-        <Suggestion
-          isCaution
-          testID="size-for-full"
-          label="Size it flowing full instead"
-          onPress={() => events.sizeForFullChosen()}
-        />
-      ) : null}
-    </Fragment>
-  );
+  const answerRow = ({ key, ...row }) => <AnswerRow key="answer" ref={answerRef} name={key} {...row} />;
 
   const inputRow = ({ key, ...row }) => (
     <Field
@@ -80,8 +69,10 @@ export const CalculatorFields = memo(function CalculatorFields({ isOnTop, onOpen
         onUnknown={events.unknownChosen}
         onChoices={events.optionChosen}
       />
-      <RestoreOffer />
+      <KeptWork />
       {rows.map((row) => (row.role === 'result' ? answerRow(row) : inputRow(row)))}
+      {/* After Calc this line heads the outcome, which in landscape is the other column. */}
+      {hasResult ? null : <CalculatorExtras />}
     </>
   );
 });

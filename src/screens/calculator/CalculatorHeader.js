@@ -7,8 +7,8 @@ import { UNIT_SYSTEMS } from '../../hydraulics';
 import { isEdited } from '../../services/records/record';
 import {
   selectCalculation,
+  selectCanClear,
   selectCanUndoClear,
-  selectHasEntries,
   selectPlan,
 } from '../../store/calculator/selectors';
 import { useCalculatorEvents } from './useCalculatorEvents';
@@ -23,7 +23,7 @@ function selectSavedName(state) {
 function ClearButton() {
   const events = useCalculatorEvents();
   const canUndo = useSelector(selectCanUndoClear);
-  const hasEntries = useSelector(selectHasEntries);
+  const canClear = useSelector(selectCanClear);
   return (
     <Button
       testID="clear-entries"
@@ -31,7 +31,7 @@ function ClearButton() {
       variant="control"
       label={canUndo ? 'Undo' : 'Clear'}
       aria-label={canUndo ? 'Undo' : 'Clear all entries'}
-      disabled={!(canUndo || hasEntries)}
+      disabled={!(canUndo || canClear)}
       onPress={() => (canUndo ? events.clearUndone() : events.clearPressed())}
     />
   );

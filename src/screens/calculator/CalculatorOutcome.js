@@ -4,18 +4,17 @@ import { CrossSection } from '../../components/result/CrossSection';
 import { Notices } from '../../components/result/Notices';
 import { GRID_COLUMNS, OutputGrid } from '../../components/result/OutputGrid';
 import { SizeList } from '../../components/result/SizeList';
-import { drawResult, drawSketch } from '../../hydraulics';
+import { Summary } from '../../components/result/Summary';
+import { CANVASES, drawResult, drawSketch } from '../../hydraulics';
 import { selectOutcome, selectPlan, selectResultToReveal } from '../../store/calculator/selectors';
+import { CalculatorExtras } from './CalculatorExtras';
 import { CalculatorRating } from './rating';
 import { useCalculatorEvents } from './useCalculatorEvents';
 
-// The sizes of a sized pipe take the room of the grid's second line, so that the drawing stays in view.
-const outputsAboveDrawing = ({ sizes }) => (sizes?.isTheAnswer ? 1 : 2) * GRID_COLUMNS;
-
-const Drawing = memo(function Drawing({ structure, solved }) {
+const Drawing = memo(function Drawing({ structure, solved, canvas }) {
   const drawing = useMemo(
-    () => (solved ? drawResult(solved.calculation) : drawSketch(structure)),
-    [solved, structure],
+    () => (solved ? drawResult(solved.calculation, solved.decimals, canvas) : drawSketch(structure, canvas)),
+    [solved, structure, canvas],
   );
   return <CrossSection drawing={drawing} risesFor={solved?.calculation.result} />;
 });
@@ -25,24 +24,42 @@ export const CalculatorOutcome = memo(function CalculatorOutcome() {
   const structure = useSelector((state) => selectPlan(state).structure);
   const { solved, failure } = useSelector(selectOutcome);
   const resultToReveal = useSelector(selectResultToReveal);
+  const { sizes, verdict, fixes, notes, solvedPipe, outputs = [] } = solved ?? {};
+
+  const canvas = solved ? CANVASES[sizes ? 'narrow' : 'whole'] : CANVASES.low;
 
   // The drawing and the rating follow the numbers. Those of an old result go at once.
   const lagging = useDeferredValue(solved);
   const settled = lagging?.calculation.result === solved?.calculation.result ? solved : undefined;
 
-  const sizeList = solved?.sizes ? (
-    <SizeList key="sizes" sizes={solved.sizes} onChoose={events.sizeChosen} />
-  ) : null;
-
   return (
     <>
-      <Notices failure={failure} notes={solved?.notes} cause={resultToReveal} onFix={events.fixChosen} />
-      {solved?.sizes?.isTheAnswer ? sizeList : null}
-      {solved ? <OutputGrid outputs={solved.outputs.slice(0, outputsAboveDrawing(solved))} /> : null}
-      <Drawing structure={structure} solved={settled} />
-      {solved?.sizes?.isTheAnswer ? null : sizeList}
-      {solved ? <OutputGrid outputs={solved.outputs.slice(outputsAboveDrawing(solved))} /> : null}
-      {settled ? <CalculatorRating calculation={settled.calculation} decimals={settled.decimals} /> : null}
+      <Notices
+        failure={failure}
+        verdict={verdict}
+        fixes={fixes}
+        notes={notes}
+        cause={resultToReveal}
+        onFix={events.fixChosen}
+      >
+        {solved || failure ? <CalculatorExtras verdict={verdict} /> : null}
+      </Notices>
+      {sizes ? (
+        <SizeList
+          sizes={sizes}
+          choices={structure.choices}
+          onChoose={events.sizeChosen}
+          onChoices={events.seriesChosen}
+        />
+      ) : null}
+      {/* The sizes take room, so the drawing then stands beside the outputs and stays in view. */}
+      <Summary outputs={outputs.slice(0, GRID_COLUMNS)} about={solvedPipe} isSideBySide={Boolean(sizes)}>
+        <Drawing structure={structure} solved={settled} canvas={canvas} />
+      </Summary>
+      <OutputGrid outputs={outputs.slice(GRID_COLUMNS)} about={solvedPipe} />
+      {settled ? (
+        <CalculatorRating calculation={settled.calculation} decimals={settled.decimals} about={solvedPipe} />
+      ) : null}
     </>
   );
 });

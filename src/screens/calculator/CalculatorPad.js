@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { useDeviceKeys } from '../../components/device/useDeviceKeys';
-import { ActionBar, WayTo } from '../../components/pad/actions';
+import { ActionBar, OpenButton } from '../../components/pad/actions';
 import { Dock } from '../../components/pad/Dock';
 import { KeyRow } from '../../components/pad/Key';
 import { NumberPad } from '../../components/pad/NumberPad';
@@ -22,14 +22,14 @@ const Status = (props) => <StatusLine {...useSelector(selectStatus)} {...props} 
 const Keys = (props) => <NumberPad {...useSelector(selectPad)} {...props} />;
 
 export const CalculatorPad = memo(function CalculatorPad({ isOnTop, onOpen }) {
-  const { pressKey: onKey, fieldFocused, unitKeyPressed } = useCalculatorEvents();
+  const { pressKey: onKey, fieldFocused, unitKeyPressed, textPasted } = useCalculatorEvents();
   const isPadOpen = useSelector(selectIsPadOpen);
   const hasFocusedField = useSelector((state) => selectFocusKey(state) !== null);
   const isReady = useSelector(selectIsReady);
   const canSave = useSelector(selectHasEntries);
   const hasResult = useSelector((state) => selectResult(state) !== null);
   const hasStatus = useSelector((state) => selectStatus(state).text !== '');
-  useDeviceKeys({ isActive: isOnTop, isPadOpen, hasFocusedField, onKey });
+  useDeviceKeys({ isActive: isOnTop, isPadOpen, hasFocusedField, onKey, onPaste: textPasted });
 
   return (
     <Dock>
@@ -38,9 +38,9 @@ export const CalculatorPad = memo(function CalculatorPad({ isOnTop, onOpen }) {
           <Status onFocus={fieldFocused} />
           {isPadOpen ? (
             <>
-              <WayTo name="Info" onOpen={onOpen} />
-              <WayTo name="Save" disabled={!canSave} onOpen={onOpen} />
-              {hasResult ? <WayTo name="Report" onOpen={onOpen} /> : null}
+              <OpenButton name="Info" onOpen={onOpen} />
+              <OpenButton name="Save" disabled={!canSave} onOpen={onOpen} />
+              {hasResult ? <OpenButton name="Report" onOpen={onOpen} /> : null}
             </>
           ) : null}
         </KeyRow>

@@ -45,7 +45,7 @@ export function CalculatorSave({ onClose }) {
       .unwrap()
       .then(onClose);
 
-  const overwrites = stored && {
+  const storedSummary = stored && {
     name: stored.name,
     outcome: outcomeOf(stored, decimals),
     isWorthKeeping: isWorthKeeping(stored, calculation),
@@ -55,7 +55,7 @@ export function CalculatorSave({ onClose }) {
     <SaveDialog
       name={label.name}
       notes={label.notes}
-      overwrites={overwrites}
+      stored={storedSummary}
       limits={LIMITS}
       onSave={save}
       onChange={setLabel}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Page } from '../../components/base/layout';
 import { Workspace } from '../../components/entry/Workspace';
@@ -19,6 +19,11 @@ export function CalculatorScreen({ navigation }) {
   const [thumbs] = useState(trackThumbs);
   const [isSaving, setIsSaving] = useState(false);
   const isOnTop = useIsFocused() && !isSaving;
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => events.calculatorLeft()),
+    [events, navigation],
+  );
 
   const open = useCallback(
     (destination) => {

@@ -1,5 +1,6 @@
 // A calculation to its stored form and back. docs/storage.md describes the format.
 import { outcomeLine, planOf } from '../../hydraulics';
+import { calculationFromStored, storedResultOf, storedSetupOf } from './calculation';
 import { fromVersion1 } from './version1';
 
 export const NAME_LENGTH = 60;
@@ -30,51 +31,20 @@ export function isEdited(calculation) {
   return !isSame || (result !== null && solveFor !== record.solveFor);
 }
 
-const enteredValues = (entries) =>
-  Object.fromEntries(
-    Object.values(entries)
-      .filter(({ value }) => value !== undefined)
-      .map(({ quantity, value }) => [quantity, value]),
-  );
-
-export const recordFrom = ({ structureType, choices, solveFor, unitSystem, entries, result }, identity) => ({
+export const recordFrom = (calculation, identity) => ({
   ...identity,
-  structureType,
-  choices,
-  solveFor,
-  unitSystem,
-  entries,
-  status: result?.status ?? 'draft',
-  inputs: result?.inputs ?? enteredValues(entries),
-  outputs: result?.outputs ?? {},
-  solvedIn: result?.unitSystem,
-  resultNotes: result?.notes,
-  errorCode: result?.errorCode,
-  limit: result?.limit,
-  limitSide: result?.limitSide,
+  ...storedSetupOf(calculation),
+  ...storedResultOf(calculation),
 });
 
-function resultFrom(record) {
-  const { status, inputs, outputs, resultNotes = [], errorCode, limit, limitSide = 'most' } = record;
-  if (status === 'draft') return null;
-  const outcome = status === 'failed' ? { errorCode, limit, limitSide } : { outputs, notes: resultNotes };
-  return { status, unitSystem: record.solvedIn ?? record.unitSystem, inputs, ...outcome };
-}
-
-/** The calculation exactly as it was saved. Nothing is solved again. */
+/** The calculation exactly as it was saved. */
 export function calculationFrom(stored) {
   const record = stored.entries ? stored : fromVersion1(stored);
-  const { structureType, solveFor, unitSystem, entries } = record;
-  const { choices } = planOf(record).structure;
-  return {
-    structureType,
-    choices,
-    solveFor,
-    unitSystem,
-    entries,
-    result: resultFrom(record),
-    record: linkTo(record),
-  };
+  return { ...calculationFromStored(record), record: linkTo(record) };
 }
+
+/** Whether the record that a calculation was saved as is still in the list, as it was then. */
+export const isStillSaved = ({ record: link }, records) =>
+  records.some(({ id, updatedAt }) => id === link.id && updatedAt === link.updatedAt);
 
 export const outcomeOf = (record, decimals) => outcomeLine(calculationFrom(record), decimals);

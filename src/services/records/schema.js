@@ -1,49 +1,24 @@
 // Stored data is judged by its shape alone, so a later change to a structure's definition cannot make it unreadable.
 import * as v from 'valibot';
-import { planOf, UNIT_SYSTEMS } from '../../hydraulics';
+import { planOf } from '../../hydraulics';
+import { CONTEXT_SHAPES, mapOf, number, RESULT_SHAPES, SETUP_SHAPES, unitSystem } from './calculation';
 
-const number = v.pipe(v.number(), v.finite());
 const time = v.pipe(v.number(), v.minValue(-8.64e15), v.maxValue(8.64e15));
-const unitSystem = v.picklist(UNIT_SYSTEMS);
-const mapOf = (value) => v.record(v.string(), value);
 
-const notation = { quantity: v.string(), unit: v.string() };
-
-const entries = mapOf(
-  v.object({
-    ...notation,
-    value: v.optional(number),
-    text: v.optional(v.pipe(v.string(), v.maxLength(40))),
-    readsAs: v.optional(v.object(notation)),
-    material: v.optional(v.string()),
-  }),
-);
-
-const calculation = {
-  structureType: v.string(),
-  choices: v.optional(mapOf(v.string())),
-  solveFor: v.string(),
-  unitSystem,
-};
-
-const draft = v.object({ ...calculation, entries });
+const setup = v.object({ ...SETUP_SHAPES, ...CONTEXT_SHAPES, typingKey: v.nullish(v.string()) });
+const draft = v.intersect([
+  setup,
+  v.union([v.object(RESULT_SHAPES), v.object({ status: v.optional(v.null()) })]),
+]);
 
 const record = v.object({
-  ...calculation,
+  ...SETUP_SHAPES,
+  ...RESULT_SHAPES,
   id: v.string(),
   name: v.string(),
   notes: v.optional(v.string()),
   createdAt: time,
   updatedAt: time,
-  status: v.picklist(['draft', 'solved', 'failed']),
-  inputs: mapOf(number),
-  outputs: mapOf(number),
-  solvedIn: v.optional(unitSystem),
-  resultNotes: v.optional(v.array(v.object({ code: v.string() }))),
-  errorCode: v.optional(v.string()),
-  limit: v.optional(number),
-  limitSide: v.optional(v.string()),
-  entries: v.optional(entries),
   // Format version 1 has these in place of `entries`.
   defaulted: v.optional(v.array(v.string())),
   typedDigits: v.optional(

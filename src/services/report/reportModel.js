@@ -1,11 +1,15 @@
 import {
   describeAnswer,
   describeCapacity,
+  describeChecks,
   describeConstants,
   describeFailure,
   describeNotes,
   describeOutputs,
   describeSizes,
+  describeSolvedPipe,
+  describeUnchecked,
+  describeVerdict,
   drawResult,
   formulasUsed,
   fullNameOf,
@@ -23,51 +27,96 @@ import { fileNameFor } from './fileName';
 // Enough for a hand check to agree with the answer to its last digit.
 const INPUT_DIGITS = 6;
 
-export const titleFor = (calculation) => calculation.record?.name ?? planOf(calculation).structure.name;
+const titleFor = (calculation) => calculation.record?.name ?? planOf(calculation).structure.name;
 
 const row = ({ title, text, unit, second }) => ({ title, value: withUnit(text, unit), second });
 
 /** In the units that the formulas take, with what was typed beside it. */
-function inputRows(calculation, decimals) {
+function inputRows(calculation, decimals, isWanted = ({ bounds }) => !bounds) {
   const { entries, result } = calculation;
-  const reader = resultReader(calculation, decimals, INPUT_DIGITS);
-  return quantitiesGiven(planOf(calculation), result.inputs).map((quantity) => {
-    const { key } = quantity;
-    const reading = reader.read(quantity, result.inputs[key]);
-    const entry = Object.values(entries).find((candidate) => candidate.quantity === key);
-    if (!entry) return row({ ...reading, title: `${reading.title} (default)` });
-    const shown = reader.readEntry(quantity, entry);
-    if (shown.unit !== reading.unit) return row({ ...reading, second: withUnit(shown.text, shown.unit) });
-    return row({ ...shown, second: entry.material ?? (shown.second || reading.second) });
-  });
+  const reader = resultReader({ ...calculation, units: {} }, decimals, INPUT_DIGITS);
+  return quantitiesGiven(planOf(calculation), result.inputs)
+    .filter(isWanted)
+    .map((quantity) => {
+      const { key } = quantity;
+      const reading = reader.read(quantity, result.inputs[key]);
+      const entry = Object.values(entries).find((candidate) => candidate.quantity === key);
+      if (!entry) return row({ ...reading, title: `${reading.title} (default)` });
+      const shown = reader.readEntry(quantity, entry);
+      if (shown.unit !== reading.unit) return row({ ...reading, second: withUnit(shown.text, shown.unit) });
+      return row({ ...reading, ...shown, second: entry.material ?? (shown.second || reading.second) });
+    });
 }
 
+/** The one pipe that was sized. After Depth, the pipe that was checked is among the inputs. */
 function standardSizeRows(calculation, decimals) {
   const sizes = describeSizes(calculation, decimals);
-  const chosen = sizes?.rows.find(({ isChosen }) => isChosen);
-  return chosen ? [{ ...chosen, title: sizes.heading }, ...chosen.readings].map(row) : [];
+  const size = sizes?.isTheAnswer && sizes.rows.find(({ isMarked }) => isMarked);
+  return size ? [{ ...size, title: sizes.heading }, ...size.cells.filter(Boolean)].map(row) : [];
 }
+
+function checkRows(calculation, decimals) {
+  const unchecked = describeUnchecked(calculation, decimals);
+  return [
+    ...describeChecks(calculation, decimals).map(({ title, amount, rule, unit, passes }) => ({
+      title: `${title}, ${withUnit(rule, unit)}`,
+      value: amount,
+      second: passes ? 'Meets' : 'MISSES',
+    })),
+    ...(unchecked ? [{ title: 'Freeboard', value: 'Not checked', second: unchecked }] : []),
+  ];
+}
+
+const limitsTable = (calculation, decimals) => ({
+  heading: 'Limits',
+  rows: inputRows(calculation, decimals, ({ group }) => group === 'limit'),
+});
 
 function solvedParts(calculation, decimals) {
   const { remarks, ...answer } = describeAnswer(calculation, decimals);
+  const verdict = describeVerdict(calculation, decimals);
+  const solvedPipe = describeSolvedPipe(calculation, decimals);
+  const standardSize = standardSizeRows(calculation, decimals);
   return {
-    answer: { ...row(answer), second: [answer.second, ...remarks].filter(Boolean).join('  ·  ') },
+    answer: {
+      ...row(answer),
+      second: [answer.second, ...remarks].filter(Boolean).join('  ·  '),
+      verdict: verdict && {
+        ...verdict,
+        text: verdict.outcome === 'meets' ? `Meets the limits. ${verdict.text}` : verdict.text,
+      },
+    },
     tables: [
-      { heading: 'Smallest standard size for this flow', rows: standardSizeRows(calculation, decimals) },
-      { heading: 'Outputs', rows: [answer, ...describeOutputs(calculation, decimals)].map(row) },
+      limitsTable(calculation, decimals),
+      { heading: 'Standard size, at this flow', rows: standardSize },
+      {
+        heading: standardSize.length > 0 ? 'Checks of the standard size' : 'Checks',
+        rows: checkRows(calculation, decimals),
+      },
+      {
+        heading: solvedPipe ? `Outputs at ${solvedPipe}` : 'Outputs',
+        rows: [answer, ...describeOutputs(calculation, decimals)].map(row),
+      },
     ],
-    drawing: drawResult(calculation, resultReader(calculation, decimals)),
+    drawing: drawResult(calculation, decimals),
     notes: describeNotes(calculation, decimals),
   };
 }
 
 function failedParts(calculation, decimals) {
-  const { headline, detail = '', advice, fixes } = describeFailure(calculation, decimals);
+  const { headline, detail, advice, fixes } = describeFailure(calculation, decimals);
+  // A report names only the pipe that it is about.
+  const ways = fixes.map(({ label, isStandardSize }) =>
+    isStandardSize ? 'use a larger size' : label.replace('Use', 'use'),
+  );
   return {
     answer: { title: titleOf(planOf(calculation).unknown), value: headline, second: detail, isFailure: true },
-    tables: [{ heading: 'Capacity', rows: describeCapacity(calculation, decimals).map(row) }],
+    tables: [
+      limitsTable(calculation, decimals),
+      { heading: 'Capacity', rows: describeCapacity(calculation, decimals).map(row) },
+    ],
     drawing: null,
-    notes: [advice ?? `To carry this flow, ${fixes.map(({ label }) => label.toLowerCase()).join(', or ')}.`],
+    notes: [fixes.length > 0 ? `To carry this flow, ${ways.join(', or ')}.` : advice],
   };
 }
 

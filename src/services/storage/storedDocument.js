@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { deviceStorage } from './deviceStorage';
 import { turnsAcrossTabs } from './turns';
 
-const KEY_PREFIX = 'hydraulic-calculator/v1/';
+export const KEY_PREFIX = 'hydraulic-calculator/v1/';
 
 // Android stores a value past 2 MB and then cannot read it back.
 const MOST_BYTES = 2_000_000;

@@ -1,31 +1,14 @@
 // The ways in which one calculation changes. Each gives a new one.
-import { planOf, solve, structureOf } from '../../hydraulics';
+import { isLimitKey, solve } from '../../hydraulics';
+import { newCalculation } from '../../services/records/calculation';
 import { inputsOf, suppliedEntry, withEntry } from '../entry/entries';
+import { memoryOf } from '../entry/memory';
 
-export function newCalculation(structureType) {
-  const { unknowns, choices } = structureOf(structureType);
-  return {
-    structureType,
-    choices,
-    solveFor: Object.keys(unknowns)[0],
-    entries: {},
-    result: null,
-    // By variable, the last value that Calc gave it.
-    answers: {},
-    // The record that it was saved as, and the { name, notes } of a Save dialog that was dismissed.
-    record: null,
-    unsentLabel: null,
-    // Whether the user has been Home since then, so that an edit starts the next job.
-    isRevisited: false,
-  };
-}
+/** The result goes, and the rows remember it. */
+export const withoutResult = (calculation) =>
+  calculation.result ? { ...calculation, result: null, previous: memoryOf(calculation) } : calculation;
 
-/** What every edit does: the result goes, and so does a name left from an earlier visit. */
-export const edited = (calculation) => ({
-  ...calculation,
-  result: null,
-  ...(calculation.isRevisited && { record: null, unsentLabel: null, isRevisited: false }),
-});
+export const withoutName = (calculation) => ({ ...calculation, record: null, unsentLabel: null });
 
 /** Enters SI values that the app supplies, by field. */
 export const withValues = (calculation, values) =>
@@ -34,25 +17,33 @@ export const withValues = (calculation, values) =>
     calculation,
   );
 
-/** The variables that a result gave a value to. */
-export const answersOf = (calculation) =>
-  Object.fromEntries(
-    planOf(calculation)
-      .structure.variables.map(({ key }) => [key, calculation.result?.outputs?.[key]])
-      .filter(([key, value]) => value !== undefined && !(key in calculation.result.inputs)),
-  );
-
-/** Solves. An unused entry for a variable that now has an answer is dropped, unless it `isKept`. */
-export function calculated(calculation, isKept = () => false) {
-  const result = solve({ ...calculation, inputs: inputsOf(calculation) });
-  const answers = answersOf({ ...calculation, result });
-  const entries = Object.entries(calculation.entries).filter(
-    ([key, entry]) => !(key in answers) || entry.quantity in result.inputs || isKept(entry),
-  );
-  return {
-    ...calculation,
-    result,
-    entries: Object.fromEntries(entries),
-    answers: { ...calculation.answers, ...answers },
-  };
+/** Solves. An unused entry for a variable that now has a value is dropped, unless it still judges the pipe. */
+export function calculated(calculation) {
+  const inputs = inputsOf(calculation);
+  const result = solve({ ...calculation, inputs });
+  const isJudging = (entry) => entry.quantity === 'depthRatio' && 'sizedDepthRatio' in result.inputs;
+  const isOutdone = (key, entry) => key in (result.outputs ?? {}) && !(entry.quantity in result.inputs);
+  const entries = Object.entries(calculation.entries).flatMap(([key, entry]) => {
+    if (isJudging(entry)) return [[key, { ...entry, hasSized: true }]];
+    return isOutdone(key, entry) ? [] : [[key, entry]];
+  });
+  return { ...calculation, result, entries: Object.fromEntries(entries) };
 }
+
+const only = (byKey, isKept) => Object.fromEntries(Object.entries(byKey).filter(([key]) => isKept(key)));
+
+/** Keeps the unknown, the choices and the limits. */
+export function cleared(calculation) {
+  const { structureType, solveFor, unitSystem, choices, entries, units } = calculation;
+  const limits = { entries: only(entries, isLimitKey), units: only(units, isLimitKey) };
+  return newCalculation({ structureType, solveFor, unitSystem, choices, ...limits });
+}
+
+/** Whether Clear would change what the rows show. */
+export const hasRowsInUse = ({ entries, units }) =>
+  Object.keys({ ...entries, ...units }).some((key) => !isLimitKey(key));
+
+export const withoutLimits = (calculation) => ({
+  ...calculation,
+  entries: only(calculation.entries, (key) => !isLimitKey(key)),
+});

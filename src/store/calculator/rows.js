@@ -1,54 +1,59 @@
-// What a field's row shows.
-import { describeAnswer, titleOf } from '../../hydraulics';
-import { entryIn, isFilled, notationOf, quantityIn, suppliedEntry } from '../entry/entries';
+// What a field's row shows. `view` is what all the rows share: { reader, decimals, used, problems, focusKey, typingKey }.
+import { describeAnswer, solvedValues, titleOf } from '../../hydraulics';
+import { entryIn, isFilled, notationOf, quantityIn } from '../entry/entries';
 import { hintFor } from '../entry/hints';
-import { asShown } from '../entry/numberText';
+import { offerText, wasText } from '../entry/memory';
+import { asShown, isPlain } from '../entry/numberText';
 import { problemMessage } from '../entry/problems';
+import { readingOf } from '../entry/typedEntries';
 
 export function answerRow(calculation, { key, variable }, { reader, decimals }) {
-  const row = { key, role: 'result', title: titleOf(variable), unit: reader.units(variable).base.label };
-  if (calculation.result?.status !== 'solved')
-    return { ...row, text: '', placeholder: calculation.result ? 'no solution' : 'result' };
+  const { result } = calculation;
+  const row = { key, role: 'result', title: titleOf(variable), unit: reader.unitOf(variable).label };
+  if (result?.status !== 'solved')
+    return { ...row, text: '', placeholder: result ? 'no solution' : 'result', isFailed: Boolean(result) };
   const { text, second, remarks } = describeAnswer(calculation, decimals);
-  return { ...row, text, second, remark: remarks.join('\n') };
+  const was = wasText(calculation, variable, result.outputs[key], { text, unit: row.unit }, decimals);
+  return { ...row, text, second, remark: remarks.join('\n'), was };
 }
 
-function filledRow(calculation, field, entry, { reader, problems, typingKey }) {
+function remarkOn({ result }, field, entry, quantity) {
+  const aboutResult = result?.status === 'solved' && quantity.remarkOn?.(solvedValues(result));
+  return entry.material || aboutResult || (field.role === 'optional' ? 'optional' : undefined);
+}
+
+/** Text that carries a unit of its own is shown without the row's. */
+function typedReading(calculation, field, { text = '' }) {
+  const { digits, named } = isPlain(text) ? { digits: true } : readingOf(calculation, field, text);
+  return { text: asShown(text), ...((!digits || named) && { unit: '' }) };
+}
+
+function filledRow(calculation, field, entry, { reader, decimals, problems, typingKey }) {
   const quantity = quantityIn(field, entry.quantity);
-  const remark = entry.material ?? (field.role === 'optional' ? 'optional' : undefined);
-  if (entry.readsAs) return { remark, valueKey: quantity.key, text: 'Full', unit: '' };
-  if (field.key === typingKey || entry.value === undefined)
-    return { remark, text: asShown(entry.text ?? '') };
-  const { text, second } = reader.readEntry(quantity, entry);
-  const hint = hintFor(calculation, field, problems);
-  return { remark, text, second, hintLead: hint?.lead, hint: hint?.label };
+  const remark = remarkOn(calculation, field, entry, quantity);
+  const isFinished = field.key !== typingKey && entry.value !== undefined;
+  const reading = isFinished ? reader.readEntry(quantity, entry) : typedReading(calculation, field, entry);
+  const was = wasText(calculation, quantity, entry.value, reading, decimals);
+  if (entry.readsAs) return { remark, was, valueKey: quantity.key, text: 'Full', unit: '' };
+  const hint = isFinished ? hintFor(calculation, field, problems) : undefined;
+  return { remark, was, ...reading, hintLead: hint?.lead, hint: hint?.label };
 }
 
-function emptyRow(calculation, field, { reader, used, focusKey }, quantity) {
-  const { key, role, variable, quantities } = field;
-  if (role === 'optional') {
-    const assumed = quantities.find((candidate) => candidate.default && candidate.key in used);
-    if (!assumed) return { text: '', placeholder: 'optional' };
-    if (assumed !== variable)
-      return {
-        text: '',
-        placeholder: assumed.defaultInWords,
-        remark: 'optional',
-        ...(key !== focusKey && { unit: '' }),
-      };
-    const { text } = reader.readEntry(variable, suppliedEntry(calculation, key, used[key]));
+function emptyReading({ key, role, variable, quantities }, held, { reader, used, focusKey }) {
+  const assumed = quantities.find((candidate) => candidate.default && candidate.key in used);
+  if (role === 'required' || !assumed || held !== variable) return { text: '', placeholder: role };
+  if (assumed === variable) {
+    const { text } = reader.readEntry(variable, { value: used[key] });
     return { text, isDefault: true, remark: 'optional, at its default' };
   }
-  const answer = quantity === variable ? calculation.answers[key] : undefined;
-  const offered = answer !== undefined && reader.readEntry(variable, suppliedEntry(calculation, key, answer));
   return {
     text: '',
-    placeholder: 'required',
-    offer: offered ? `Use ${offered.text} ${offered.unit}` : undefined,
+    placeholder: assumed.defaultInWords(used),
+    remark: 'optional',
+    ...(key !== focusKey && { unit: '' }),
   };
 }
 
-/** `view` is what all the rows share: { reader, used, problems, focusKey, typingKey }. */
 export function inputRow(calculation, field, view) {
   const { key } = field;
   const entry = entryIn(calculation, field);
@@ -66,6 +71,6 @@ export function inputRow(calculation, field, view) {
     hasMaterials: Boolean(field.variable.hasMaterials),
     ...(isFilled(entry)
       ? filledRow(calculation, field, entry, view)
-      : emptyRow(calculation, field, view, quantity)),
+      : { ...emptyReading(field, quantity, view), offer: offerText(calculation, field, view) }),
   };
 }

@@ -1,118 +1,133 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  checkInputs,
   createReader,
-  describeAnswer,
   describeFailure,
+  describeFixes,
+  describeLimits,
   describeNotes,
   describeOutputs,
   describeSizes,
-  nameOf,
+  describeSolvedPipe,
+  describeVerdict,
+  isSizedForDepth,
   planOf,
-  solve,
-  titleOf,
-  withUnit,
 } from '../../hydraulics';
-import { fieldOf, hasEntries, inputsOf, notationOf } from '../entry/entries';
-import { numberIn } from '../entry/numberText';
-import { firstUnready, problemMessage, problemsOf, problemsToShow } from '../entry/problems';
+import { fieldOf, hasEntries, inputsOf, isLimit, notationOf } from '../entry/entries';
+import { checkedInputsOf, firstUnready, problemsToShow } from '../entry/problems';
 import { unitKeysFor } from '../entry/unitKeys';
 import { selectDecimals } from '../settingsSlice';
+import { hasRowsInUse } from './calculation';
+import { isInView, typingKeyOf } from './desk';
 import { answerRow, inputRow } from './rows';
+import { statusOf } from './status';
+import { numberTyped } from './typing';
 
-export const selectCalculation = ({ calculator }) => calculator.calculations[calculator.slot];
+const selectDesk = (state) => state.calculator.desk;
+
+export const selectCalculation = (state) => selectDesk(state).calculation;
 export const selectPlan = (state) => planOf(selectCalculation(state));
 export const selectResult = (state) => selectCalculation(state).result;
-export const selectFocusKey = (state) => state.calculator.focusKey;
-export const selectIsPadOpen = (state) => state.calculator.isPadOpen;
-export const selectCanUndoClear = (state) => state.calculator.beforeClear !== null;
+export const selectFocusKey = (state) => selectDesk(state).focusKey;
+export const selectIsPadOpen = (state) => Boolean(selectDesk(state)?.isPadOpen);
+export const selectCanUndoClear = (state) => selectDesk(state).beforeClear !== null;
+export const selectCanClear = (state) => hasRowsInUse(selectCalculation(state));
 export const selectHasEntries = (state) => hasEntries(selectCalculation(state));
+export const selectHasKeptEdits = (state) =>
+  Boolean(state.calculator.keptEdits && selectCalculation(state).record);
 
 /** While the pad is open, the focused field has the better claim to be in view. */
 export const selectResultToReveal = (state) => (selectIsPadOpen(state) ? null : selectResult(state));
-
-const selectTypingKey = ({ calculator }) => (calculator.isTyping ? calculator.focusKey : null);
 
 const selectUnready = createSelector([selectCalculation], firstUnready);
 
 export const selectIsReady = (state) => !selectUnready(state);
 
-const selectView = createSelector(
-  [selectCalculation, selectFocusKey, selectTypingKey, selectDecimals],
-  (calculation, focusKey, typingKey, decimals) => {
-    const { unitSystem, result } = calculation;
-    // Calc freezes the defaults that it used.
-    const used = result?.inputs ?? checkInputs(planOf(calculation), unitSystem, inputsOf(calculation)).values;
-    const reader = createReader({ unitSystem, decimals, values: used });
-    return { reader, decimals, used, problems: problemsToShow(calculation, typingKey), focusKey, typingKey };
-  },
+const selectView = createSelector([selectDesk, selectDecimals], (desk, decimals) => {
+  const { calculation, focusKey } = desk;
+  const { unitSystem, units, result } = calculation;
+  const typingKey = typingKeyOf(desk);
+  // Calc freezes the defaults that it used.
+  const used = result?.inputs ?? checkedInputsOf(calculation).values;
+  const reader = createReader({ unitSystem, units, decimals, values: used });
+  return { reader, decimals, used, problems: problemsToShow(calculation, typingKey), focusKey, typingKey };
+});
+
+export const selectRows = createSelector([selectDesk, selectView], (desk, view) =>
+  planOf(desk.calculation)
+    .fields.filter((field) => isInView(desk, field))
+    .map((field) => (field.role === 'result' ? answerRow : inputRow)(desk.calculation, field, view)),
 );
 
-export const selectRows = createSelector([selectCalculation, selectView], (calculation, view) =>
-  planOf(calculation).fields.map((field) =>
-    (field.role === 'result' ? answerRow : inputRow)(calculation, field, view),
-  ),
-);
+export const selectStatus = createSelector([selectCalculation, selectView, selectUnready], statusOf);
 
-function preview(calculation, decimals) {
-  const result = solve({ ...calculation, inputs: inputsOf(calculation) });
-  if (result.status !== 'solved') return { tone: 'invalid', text: `Preview: ${result.message}` };
-  const { text, unit, second } = describeAnswer({ ...calculation, result }, decimals);
-  const amounts = [withUnit(text, unit), second].filter(Boolean).join(', ');
-  return { tone: 'result', text: `Preview: ${planOf(calculation).unknown.symbol} = ${amounts}` };
-}
-
-/** A result must not look clean while a hinted row is scrolled out of view. */
-function doubtAbout(rows) {
-  const hinted = rows.find(({ hint }) => hint);
-  return { fieldKey: hinted?.key, tone: 'caution', text: hinted ? `${hinted.title} may be a slip` : '' };
-}
-
-/** The pad's status line: { text, tone }, with the `fieldKey` that it is about, if any. */
-export const selectStatus = createSelector(
-  [selectCalculation, selectView, selectUnready, selectRows],
-  (calculation, { reader, decimals, problems }, unready, rows) => {
-    if (calculation.result) return doubtAbout(rows);
-    if (!unready) return preview(calculation, decimals);
-
-    const field = planOf(calculation).inputFields.find(({ key }) => problems[key]) ?? unready;
-    const { quantity } = notationOf(calculation, field);
-    const problem = problemsOf(calculation)[field.key];
+/** The keys that depend on the focused field: { unitKeys, isSigned, takesDigits, takesBackspace }. */
+export const selectPad = createSelector([selectDesk], (desk) => {
+  const { calculation, focusKey, justMoved } = desk;
+  if (!focusKey)
     return {
-      fieldKey: field.key,
-      tone: problems[field.key] ? 'invalid' : 'soft',
-      text: problem
-        ? `${titleOf(quantity)}: ${problemMessage(calculation, field, problem, reader)}`
-        : `Calc needs ${nameOf(quantity)}`,
+      unitKeys: [],
+      isSigned: false,
+      takesDigits: false,
+      takesBackspace: Boolean(justMoved?.typedKey),
     };
-  },
-);
-
-/** The keys that depend on the focused field: { unitKeys, isSigned }. */
-export const selectPad = createSelector(
-  [selectCalculation, selectFocusKey, selectTypingKey],
-  (calculation, focusKey, typingKey) => {
-    if (!focusKey) return { unitKeys: [], isSigned: false };
-    const field = fieldOf(calculation, focusKey);
-    const hasNumber = typingKey !== null && numberIn(calculation.entries[typingKey].text) !== undefined;
-    return {
-      unitKeys: unitKeysFor(calculation, field).map(({ id, label, notation, isFull }) => ({
-        id,
-        label,
-        isOn: isFull ?? (hasNumber && !notation.isTaken),
-      })),
-      isSigned: notationOf(calculation, field).quantity.min < 0,
-    };
-  },
-);
+  const field = fieldOf(calculation, focusKey);
+  const hasNumber = Boolean(numberTyped(desk));
+  return {
+    unitKeys: unitKeysFor(calculation, field).map(({ id, label, notation, isFull, isLit = false }) => ({
+      id,
+      label,
+      isLit,
+      isOn: isFull ?? (hasNumber && !notation.isTaken),
+    })),
+    isSigned: notationOf(calculation, field).quantity.min < 0,
+    takesDigits: true,
+    takesBackspace: true,
+  };
+});
 
 const selectCalculated = (state) => (selectResult(state) ? selectCalculation(state) : null);
+
+function describeSolved(calculation, decimals) {
+  const sizes = describeSizes(calculation, decimals);
+  const verdict = describeVerdict(calculation, decimals);
+  return {
+    calculation,
+    decimals,
+    sizes,
+    verdict,
+    fixes: verdict?.outcome === 'misses' ? describeFixes(calculation, decimals) : [],
+    notes: [...describeNotes(calculation, decimals), sizes?.remark].filter(Boolean),
+    solvedPipe: describeSolvedPipe(calculation, decimals),
+    outputs: describeOutputs(calculation, decimals),
+  };
+}
 
 /** What Calc gave beside the answer: { solved }, { failure }, or neither for a draft. */
 export const selectOutcome = createSelector([selectCalculated, selectDecimals], (calculation, decimals) => {
   if (!calculation) return {};
-  if (calculation.result.status === 'failed') return { failure: describeFailure(calculation, decimals) };
-  const sizes = describeSizes(calculation, decimals);
-  const notes = [...describeNotes(calculation, decimals), sizes?.remark].filter(Boolean);
-  return { solved: { calculation, decimals, sizes, notes, outputs: describeOutputs(calculation, decimals) } };
+  return calculation.result.status === 'failed'
+    ? { failure: describeFailure(calculation, decimals) }
+    : { solved: describeSolved(calculation, decimals) };
+});
+
+/**
+ * The line under the rows: the `details` that could be added, the `limits` in words where the structure has any, and
+ * the label of the way to `resize` a pipe that was sized for a depth.
+ */
+export const selectExtras = createSelector([selectDesk, selectView], (desk, { reader }) => {
+  const { calculation, areLimitsOpen } = desk;
+  const { structure, inputFields } = planOf(calculation);
+  const inputs = inputsOf(calculation);
+  const isWaiting = (field, quantity) =>
+    quantity.group === 'detail' &&
+    !(isInView(desk, field) && notationOf(calculation, field).quantity === quantity);
+  const resize = inputs.maxDepthRatio < 1 ? 'Size at the limit' : 'Size it flowing full';
+  return {
+    details: inputFields.flatMap((field) =>
+      field.quantities.filter((quantity) => isWaiting(field, quantity)),
+    ),
+    limits: inputFields.some(isLimit) ? describeLimits(structure, inputs, reader) : undefined,
+    areLimitsOpen,
+    resize: isSizedForDepth(calculation) ? resize : undefined,
+  };
 });

@@ -1,192 +1,133 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { planOf, structureOf } from '../../hydraulics';
-import { calculationFrom, isEdited, linkTo } from '../../services/records/record';
-import { fieldOf, suppliedEntry, withEntry } from '../entry/entries';
-import { hintFor } from '../entry/hints';
-import { firstUnready, problemsOf } from '../entry/problems';
-import { saveCalculation } from '../savedSlice';
-import { answersOf, calculated, newCalculation, withValues } from './calculation';
-import {
-  absorbsNext,
-  advance,
-  closePad,
-  edit,
-  fieldsBeyond,
-  focus,
-  focusFirstUnready,
-  nextRequired,
-  onScreen,
-  update,
-} from './focus';
-import { pressUnitKey, typeKey } from './typing';
+// The desk on screen, and the drafts that outlive it. A slot names a draft: a structure's type, or a `recordSlot`.
+import { createAsyncThunk, createSlice, isFulfilled, original } from '@reduxjs/toolkit';
+import { newCalculation } from '../../services/records/calculation';
+import { calculationFrom, isEdited, isStillSaved, linkTo } from '../../services/records/record';
+import { readDrafts } from '../../services/storage/draftStorage';
+import { deleteRecord, loadSaved, recoverSaved, saveCalculation } from '../savedSlice';
+import { hasRowsInUse, withoutName } from './calculation';
+import { deskFor, typingKeyOf } from './desk';
+import { DESK_EVENTS } from './deskEvents';
 
 /** A reopened record has a slot of its own, so it never replaces what was typed for its structure. */
 export const recordSlot = (id) => `record/${id}`;
 
+export const loadDrafts = createAsyncThunk('calculator/loadDrafts', readDrafts);
+
 const initialState = {
-  // By slot: a structure's type, or a `recordSlot`.
-  calculations: {},
+  desk: null,
   slot: null,
-  isPadOpen: false,
-  focusKey: null,
-  // Whether the next digit adds to the focused field, or replaces it.
-  isTyping: false,
-  // Straight after Next or a unit key: { typedKey, byUnitKey }.
-  justLeft: null,
-  beforeClear: null,
+  // By slot: a structure's calculator as it was left, or a record's unsaved edits.
+  drafts: {},
+  // The edits that the open record had when it was opened, until they are restored, discarded or saved over.
+  keptEdits: undefined,
 };
 
-function open(state, slot, calculationFor) {
-  closePad(state);
-  state.slot = slot;
-  state.beforeClear = null;
-  state.calculations[slot] = calculationFor(onScreen(state));
-  focusFirstUnready(state);
+const isRecordOpen = ({ slot, desk }) => slot !== desk.calculation.structureType;
+
+function withDraft(state, slot, draft) {
+  const kept = state.drafts[slot];
+  const isSame = kept?.calculation === draft?.calculation && kept?.typingKey === draft?.typingKey;
+  return isSame ? state : { ...state, drafts: { ...state.drafts, [slot]: draft } };
 }
 
-/** For a change that may rearrange the rows. */
-function betweenFields(state, change) {
-  focus(state);
-  change(onScreen(state));
-  focusFirstUnready(state);
+/** Every change to the desk comes through here, so that its draft follows. */
+function withDesk(state, desk) {
+  const changed = { ...state, desk };
+  const { calculation } = desk;
+  const isKept = !isRecordOpen(changed) || isEdited(calculation);
+  return withDraft(
+    changed,
+    state.slot,
+    isKept ? { calculation, typingKey: typingKeyOf(desk) } : state.keptEdits,
+  );
 }
 
-function calculate(state, isKept) {
-  if (firstUnready(onScreen(state))) return;
-  closePad(state);
-  update(state, calculated(onScreen(state), isKept));
+/** Home's calculator must not show or report a name whose record now holds other numbers. */
+const withTrueName = (calculation, records) =>
+  calculation.record && (isEdited(calculation) || !isStillSaved(calculation, records))
+    ? withoutName(calculation)
+    : calculation;
+
+const EVENTS = {
+  structureOpened(state, { structureType, unitSystem, records }) {
+    const { calculation = newCalculation({ structureType }), typingKey } = state.drafts[structureType] ?? {};
+    const kept = hasRowsInUse(calculation) ? calculation : { ...calculation, unitSystem };
+    const desk = deskFor({ calculation: records ? withTrueName(kept, records) : kept, typingKey });
+    return { ...state, slot: structureType, desk: { ...desk, isRevisited: true }, keptEdits: undefined };
+  },
+
+  recordOpened(state, record) {
+    const slot = recordSlot(record.id);
+    return {
+      ...state,
+      slot,
+      desk: deskFor({ calculation: calculationFrom(record) }),
+      keptEdits: state.drafts[slot],
+    };
+  },
+
+  editsRestored(state) {
+    const { calculation, typingKey } = state.keptEdits;
+    const { record } = state.desk.calculation;
+    return withDesk(
+      { ...state, keptEdits: undefined },
+      deskFor({ calculation: { ...calculation, record }, typingKey }),
+    );
+  },
+
+  editsDiscarded: (state) => withDesk({ ...state, keptEdits: undefined }, state.desk),
+
+  ...Object.fromEntries(
+    Object.entries(DESK_EVENTS).map(([name, change]) => [
+      name,
+      (state, payload) => {
+        const desk = change(state.desk, payload);
+        const isSameWork =
+          desk.calculation === state.desk.calculation && typingKeyOf(desk) === typingKeyOf(state.desk);
+        return isSameWork ? { ...state, desk } : withDesk(state, desk);
+      },
+    ]),
+  ),
+};
+
+function saved(state, { record }, { calculation, asNew }) {
+  // If the user moved on while it was being written, the next save must not overwrite this record.
+  if (state.desk.calculation !== calculation) return state;
+  const linked = { ...calculation, record: linkTo(record), unsentLabel: null };
+  const desk = { ...state.desk, calculation: linked, isRevisited: false, beforeClear: null };
+  if (!isRecordOpen(state)) return withDesk(state, desk);
+  const isSameRecord = !asNew && calculation.record;
+  const left = withDraft(state, state.slot, isSameRecord ? undefined : state.keptEdits);
+  return { ...left, desk, slot: recordSlot(record.id), keptEdits: undefined };
 }
 
-function editAndCalculate(state, change, isKept) {
-  betweenFields(state, (calculation) => edit(state, change(calculation)));
-  calculate(state, isKept);
+function listChanged(state, { records, fault }) {
+  const { desk } = state;
+  if (!desk?.isRevisited || fault === 'read-failed') return state;
+  const calculation = withTrueName(desk.calculation, records);
+  return calculation === desk.calculation ? state : withDesk(state, { ...desk, calculation });
 }
+
+/** These functions give new state and never change it in place, so they take it plain and not as Immer's draft. */
+const plainly = (reduce) => (draft, action) =>
+  reduce(original(draft) ?? draft, action.payload, action.meta?.arg);
 
 const slice = createSlice({
   name: 'calculator',
   initialState,
-  reducers: {
-    structureOpened(state, { payload: { structureType, unitSystem } }) {
-      open(state, structureType, (kept) =>
-        kept
-          ? { ...kept, unitSystem, record: isEdited(kept) ? null : kept.record, isRevisited: true }
-          : { ...newCalculation(structureType), unitSystem },
-      );
-    },
-
-    recordOpened(state, { payload: record }) {
-      const saved = calculationFrom(record);
-      open(state, recordSlot(record.id), () => ({
-        ...newCalculation(record.structureType),
-        ...saved,
-        answers: answersOf(saved),
-      }));
-    },
-
-    unknownChosen(state, { payload: solveFor }) {
-      if (solveFor !== onScreen(state).solveFor)
-        betweenFields(state, () => update(state, { solveFor, result: null }));
-    },
-
-    optionChosen(state, { payload: choices }) {
-      if (structureOf(onScreen(state).structureType, choices) === planOf(onScreen(state)).structure) return;
-      betweenFields(state, (calculation) => edit(state, { ...calculation, choices, answers: {} }));
-    },
-
-    unitsChosen(state, { payload: unitSystem }) {
-      if (unitSystem === onScreen(state).unitSystem) return;
-      focus(state, state.focusKey);
-      update(state, { unitSystem });
-    },
-
-    fieldFocused(state, { payload: key }) {
-      if (planOf(onScreen(state)).inputFields.some((field) => field.key === key)) focus(state, key);
-    },
-
-    padClosed: closePad,
-
-    nextPressed(state) {
-      if (!absorbsNext(state)) advance(state, { byUnitKey: false });
-    },
-
-    // Unlike Next, Tab runs off either end of the fields, so that a keyboard can reach the rest of the screen.
-    tabPressed(state, { payload: step }) {
-      if (step < 0 || !absorbsNext(state)) focus(state, nextRequired(state, step)?.key);
-    },
-
-    arrowPressed: (state, { payload: step }) =>
-      focus(state, fieldsBeyond(state, step)[0]?.key ?? state.focusKey),
-
-    keyPressed: (state, { payload: { key, decimals } }) => typeKey(state, key, decimals),
-
-    unitKeyPressed(state, { payload: id }) {
-      pressUnitKey(state, (key) => key.id === id);
-    },
-
-    hintTaken(state, { payload: key }) {
-      const calculation = onScreen(state);
-      const hint = hintFor(calculation, fieldOf(calculation, key), problemsOf(calculation));
-      if (hint) edit(state, withEntry(calculation, key, hint.entry));
-      if (state.focusKey === key) focusFirstUnready(state);
-    },
-
-    offerTaken(state, { payload: key }) {
-      edit(state, withValues(onScreen(state), { [key]: onScreen(state).answers[key] }));
-      if (state.focusKey !== key) return;
-      state.isTyping = false;
-      focusFirstUnready(state);
-    },
-
-    materialPicked(state, { payload: { name, nTypical } }) {
-      betweenFields(state, (calculation) => {
-        const { key } = planOf(calculation).fields.find(({ variable }) => variable.hasMaterials);
-        edit(
-          state,
-          withEntry(calculation, key, { ...suppliedEntry(calculation, key, nTypical), material: name }),
-        );
-      });
-    },
-
-    calcPressed: (state) => calculate(state),
-
-    sizeChosen: (state, { payload: values }) =>
-      editAndCalculate(
-        state,
-        (calculation) => withValues({ ...calculation, solveFor: 'depth' }, values),
-        // A design rule such as 80% full is wanted again for the next pipe.
-        (entry) => entry.quantity === 'depthRatio',
-      ),
-
-    fixChosen: (state, { payload: values }) =>
-      editAndCalculate(state, (calculation) => withValues(calculation, values)),
-
-    sizeForFullChosen: (state) => editAndCalculate(state, (calculation) => withEntry(calculation, 'depth')),
-
-    clearPressed: (state) =>
-      betweenFields(state, (calculation) => {
-        const { structureType, choices, solveFor } = calculation;
-        update(state, { ...newCalculation(structureType), choices, solveFor });
-        state.beforeClear = calculation;
-      }),
-
-    clearUndone: (state) =>
-      betweenFields(state, ({ unitSystem }) => {
-        update(state, { ...state.beforeClear, unitSystem });
-        state.beforeClear = null;
-      }),
-
-    draftRestored: (state, { payload: draft }) =>
-      betweenFields(state, (calculation) => edit(state, { ...calculation, ...draft })),
-
-    saveDismissed: (state, { payload: unsentLabel = null }) => update(state, { unsentLabel }),
-  },
-
+  reducers: Object.fromEntries(Object.entries(EVENTS).map(([name, reduce]) => [name, plainly(reduce)])),
   extraReducers: (builder) =>
-    builder.addCase(saveCalculation.fulfilled, (state, { payload: { record }, meta }) => {
-      // If the user moved on while it was being written, the next save must not overwrite this record.
-      if (onScreen(state) === meta.arg.calculation)
-        update(state, { record: linkTo(record), unsentLabel: null, isRevisited: false });
-    }),
+    builder
+      .addCase(
+        loadDrafts.fulfilled,
+        plainly((state, { drafts }) => ({ ...state, drafts })),
+      )
+      .addCase(saveCalculation.fulfilled, plainly(saved))
+      .addCase(
+        deleteRecord.fulfilled,
+        plainly((state, payload, { id }) => withDraft(state, recordSlot(id), undefined)),
+      )
+      .addMatcher(isFulfilled(loadSaved, deleteRecord, recoverSaved), plainly(listChanged)),
 });
 
 export const calculatorReducer = slice.reducer;

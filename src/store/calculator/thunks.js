@@ -1,11 +1,17 @@
 // What a tap means where that rests on more than the calculator's own state.
+import { loadSaved } from '../savedSlice';
 import { changeSettings, selectDecimals, selectSettings } from '../settingsSlice';
-import { selectFocusKey, selectIsReady } from './selectors';
+import { selectCalculation, selectFocusKey, selectIsReady } from './selectors';
 import { calculatorEvents as events } from './slice';
 
 export const openStructure = (structureType) => (dispatch, getState) => {
-  dispatch(events.structureOpened({ structureType, unitSystem: selectSettings(getState()).defaultUnits }));
+  const { isLoaded, fault, records } = getState().saved;
+  const { defaultUnits: unitSystem } = selectSettings(getState());
+  const isListKnown = isLoaded && fault !== 'read-failed';
+  dispatch(events.structureOpened({ structureType, unitSystem, records: isListKnown ? records : undefined }));
   dispatch(changeSettings({ lastStructure: structureType }));
+  // Another browser tab may have changed the record that it was saved as.
+  if (selectCalculation(getState()).record) dispatch(loadSaved());
 };
 
 export const chooseUnits = (unitSystem) => (dispatch) => {
@@ -15,6 +21,7 @@ export const chooseUnits = (unitSystem) => (dispatch) => {
 
 const COMMAND_KEYS = {
   next: events.nextPressed(),
+  nextAgain: events.nextRepeated(),
   tab: events.tabPressed(1),
   backTab: events.tabPressed(-1),
   up: events.arrowPressed(-1),

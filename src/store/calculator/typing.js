@@ -1,4 +1,4 @@
-// How keys edit the focused field, on a draft of the calculator's state.
+// How keys edit the focused field. Each function takes a desk and gives a new one.
 import { createReader } from '../../hydraulics';
 import {
   entryIn,
@@ -6,94 +6,147 @@ import {
   fullEntry,
   inputsOf,
   isFilled,
+  namedEntry,
+  namesOf,
+  notationFor,
   notationOf,
-  typedEntry,
   withEntry,
 } from '../entry/entries';
-import { numberIn, spelledUnit, textAfterKey, withoutPadding } from '../entry/numberText';
-import { notationsFor, unitKeysFor } from '../entry/unitKeys';
-import { advance, edit, focus, onScreen } from './focus';
+import { MOST_CHARACTERS, textAfterKey, withoutPadding } from '../entry/numberText';
+import { spellingsOf } from '../entry/printedNumbers';
+import { problemsOf } from '../entry/problems';
+import { digitsOf, readingOf, typedEntry } from '../entry/typedEntries';
+import { unitKeysFor } from '../entry/unitKeys';
+import { advance, edit, focus } from './desk';
 
-const focusedField = (state) => fieldOf(onScreen(state), state.focusKey);
+const focusedField = ({ calculation, focusKey }) => fieldOf(calculation, focusKey);
 
-const focusedEntry = (state) => (state.focusKey ? entryIn(onScreen(state), focusedField(state)) : undefined);
+const focusedEntry = (desk) => (desk.focusKey ? entryIn(desk.calculation, focusedField(desk)) : undefined);
 
-const enter = (state, entry) => edit(state, withEntry(onScreen(state), state.focusKey, entry));
+const typedText = (desk) => (desk.isTyping ? focusedEntry(desk).text : '');
 
-const namedEntry = (notation, text) => ({ ...typedEntry(notation, text), isUnitNamed: true });
+const enter = (desk, entry, isTyping) => ({
+  ...edit(desk, (calculation) => withEntry(calculation, desk.focusKey, entry)),
+  isTyping,
+});
 
-/** Presses the first unit key that `isWanted`, and gives whether it applied. It never converts an old value. */
-export function pressUnitKey(state, isWanted) {
-  if (!state.focusKey) return false;
-  const calculation = onScreen(state);
-  const field = focusedField(state);
-  const { notation, isFull } = unitKeysFor(calculation, field).find(isWanted) ?? {};
-  const text = state.isTyping ? focusedEntry(state).text : '';
+const enterText = (desk, text) => enter(desk, typedEntry(desk.calculation, focusedField(desk), text), true);
 
-  if (isFull) {
-    focus(state, field.key);
-    enter(state, fullEntry(calculation, field, notation));
-  } else if (notation && !notation.isTaken && numberIn(text) !== undefined) {
-    enter(state, namedEntry(notation, text));
-  } else {
-    return false;
-  }
-  advance(state, { byUnitKey: true });
-  return true;
+/** The number just typed, if a unit key could name it. */
+export function numberTyped(desk) {
+  const reading = desk.isTyping ? readingOf(desk.calculation, focusedField(desk), typedText(desk)) : {};
+  return reading.digits ? reading : undefined;
+}
+
+/** Presses the first unit key that `isWanted`, or gives nothing if it does not apply. It never converts an old value. */
+export function pressUnitKey(desk, isWanted) {
+  if (!desk.focusKey) return undefined;
+  const field = focusedField(desk);
+  const { notation, isFull } = unitKeysFor(desk.calculation, field).find(isWanted) ?? {};
+  if (isFull)
+    return advance(
+      { ...enter(desk, fullEntry(desk.calculation, field, notation), false), beforeStandIn: null },
+      { byUnitKey: true },
+    );
+  const typed = numberTyped(desk);
+  if (!notation || notation.isTaken || !typed) return undefined;
+  return advance(enter(desk, namedEntry(notation, digitsOf(typed), typed.number), true), { byUnitKey: true });
+}
+
+/** Puts a stand-in in its variable's row, ready for digits. Left empty, it changes nothing. */
+export function openStandIn(desk, standIn) {
+  const at = focus(desk, standIn.standsFor);
+  const { calculation, isRevisited } = at;
+  const opened = enter(at, { ...namesOf(notationFor(calculation, standIn)), text: '' }, true);
+  return { ...opened, beforeStandIn: { calculation, isRevisited } };
 }
 
 /** What backspace works on in a field that was filled earlier: the digits typed, or else those that it shows. */
-function oldText(calculation, field, decimals) {
-  const entry = entryIn(calculation, field);
-  if (!entry) return '';
-  const notation = notationOf(calculation, field);
-  if (entry.value === undefined || (entry.text && entry.unit === notation.unit.name)) return entry.text;
+function oldText(desk, decimals) {
+  const { calculation } = desk;
+  const entry = focusedEntry(desk);
+  const { quantity, unit } = notationOf(calculation, focusedField(desk));
+  if (entry.value === undefined || (entry.text && entry.unit === unit.name)) return entry.text;
   const reader = createReader({ ...calculation, decimals, values: inputsOf(calculation) });
-  return withoutPadding(reader.readEntry(notation.quantity, entry).text);
+  return withoutPadding(reader.readEntry(quantity, entry).text);
 }
 
-/** A keyboard names a unit by spelling it. The quantity that the row holds comes first. */
-function spelledNotation(calculation, field, text) {
-  const spelled = notationsFor(calculation, field).filter(({ unit }) => spelledUnit(text, unit)?.isComplete);
-  return spelled.find(({ quantity }) => quantity === notationOf(calculation, field).quantity) ?? spelled[0];
+function erase(desk, key, decimals) {
+  const entry = focusedEntry(desk);
+  const { justMoved } = desk;
+  // A row that the focus merely landed on must not be left with a shorter number that still looks right.
+  const hasLanded = justMoved && isFilled(entry) && !problemsOf(desk.calculation)[desk.focusKey];
+  const goesBack =
+    key === 'backspace' && justMoved?.typedKey && !(hasLanded && focusedField(desk).role === 'required');
+  if (goesBack) {
+    const back = focus(desk, justMoved.typedKey);
+    return { ...back, isTyping: Boolean(focusedEntry(back)?.text) };
+  }
+  if (!isFilled(entry)) return desk;
+  // Full is one key, so one backspace removes it.
+  if (hasLanded || entry.readsAs) return enterText(desk, '');
+  return enterText(desk, textAfterKey(desk.isTyping ? entry.text : oldText(desk, decimals), key));
 }
 
-function enterText(state, text) {
-  const calculation = onScreen(state);
-  const field = focusedField(state);
-  const spelled = spelledNotation(calculation, field, text);
-  enter(state, spelled ? namedEntry(spelled, text) : typedEntry(notationOf(calculation, field), text));
-  state.isTyping = true;
-  // A base unit stays in its field, since m may go on to be mm, and 2 ft 6 must not spill into the next.
+function shortcutFor(letter, desk) {
+  if (letter === 'u') return ({ notation }) => notation.kind === 'small';
+  if (letter === 'd') return ({ notation }) => notation.quantity.keyUnit === notation.kind;
+  return letter === 'f' && !typedText(desk) ? ({ isFull }) => isFull : undefined;
+}
+
+/** Notes that letters made a move, and the `endings` that would only finish their word. */
+const movedBy = (moved, before, text, endings) => ({
+  ...moved,
+  justMoved: { ...moved.justMoved, spelled: { before, text, endings } },
+});
+
+const endingsAfter = (start, words) =>
+  words.filter((word) => word.startsWith(start)).map((word) => word.slice(start.length));
+
+/** "in" may go on to be "inches", and F to be "full". Any other word was no unit, and goes back to its own row. */
+function continueWord(desk, letter) {
+  const { before, text, endings } = desk.justMoved.spelled;
+  const left = endingsAfter(letter.toLowerCase(), endings);
+  if (left.length > 0) return movedBy(desk, before, text + letter, left);
+  return (
+    (/f/i.test(letter) && pressUnitKey(desk, ({ isFull }) => isFull)) || enterText(before, text + letter)
+  );
+}
+
+/** A unit that is spelled out acts as its key. A base unit stays, since m may go on to be mm, and 2 ft to be 2 ft 6. */
+function typeText(desk, text) {
+  const field = focusedField(desk);
+  const { named, isClosed } = readingOf(desk.calculation, field, text);
+  const entered = enterText(desk, text);
   const movesOn =
-    spelled && (spelled.job !== 'base' || spelled.quantity.dimension !== field.variable.dimension);
-  if (movesOn) advance(state, { byUnitKey: true });
-}
-
-function shortcutFor(key, text) {
-  if (key === 'u') return ({ notation }) => notation.job === 'small';
-  if (key === 'd') return ({ notation }) => notation.quantity.keyUnit === notation.job;
-  return key === 'f' && !text ? ({ isFull }) => isFull : undefined;
+    isClosed || (named && (named.kind !== 'base' || named.quantity.dimension !== field.variable.dimension));
+  if (!movesOn) return entered;
+  const [suffix] = text.toLowerCase().match(/[^\d\s]*$/);
+  const endings = endingsAfter(suffix, named ? spellingsOf(named) : ['inches']);
+  return movedBy(advance(entered, { byUnitKey: true }), desk, text, endings);
 }
 
 /** A key of `textAfterKey`, or a keyboard's shortcut. */
-export function typeKey(state, key, decimals) {
-  const typedKey = state.justLeft?.typedKey;
-  if (key === 'backspace' && typedKey && !isFilled(focusedEntry(state))) {
-    focus(state, typedKey);
-    state.isTyping = isFilled(focusedEntry(state));
-    return;
-  }
-  if (!state.focusKey) return;
+export function typeKey(desk, key, decimals) {
+  if (key === 'backspace' || key === 'clear') return erase(desk, key, decimals);
+  if (desk.justMoved?.spelled && /^[a-z]$/i.test(key)) return continueWord(desk, key);
+  if (!desk.focusKey) return desk;
 
-  const typed = state.isTyping ? focusedEntry(state).text : undefined;
-  const shortcut = shortcutFor(key.toLowerCase(), typed);
-  if (shortcut && pressUnitKey(state, shortcut)) return;
-
-  const isErasing = key === 'backspace' || key === 'clear';
-  // Full is one key, so one backspace removes it.
-  if (isErasing && focusedEntry(state)?.readsAs) return enterText(state, '');
-  const before = typed ?? (isErasing ? oldText(onScreen(state), focusedField(state), decimals) : '');
+  const before = typedText(desk);
+  const shortcut = shortcutFor(key.toLowerCase(), desk);
+  const moved = shortcut && pressUnitKey(desk, shortcut);
+  if (moved) return movedBy(moved, desk, before + key, ['ull']);
   const text = textAfterKey(before, key);
-  if (text !== before) enterText(state, text);
+  return text === before ? desk : typeText(desk, text);
+}
+
+/** Pasted text replaces the field's. Too much of it is cut so that it reads as no number. */
+export function paste(desk, pasted) {
+  const text = pasted.replace(/\s/g, ' ').trim();
+  if (!desk.focusKey || !text) return desk;
+  if (/^full$/i.test(text)) return pressUnitKey(desk, ({ isFull }) => isFull) ?? enterText(desk, text);
+  // Two cells of a spreadsheet are not a whole number and its fraction.
+  const isOneLine = !/[\t\r\n]/.test(pasted.trim());
+  const whole = isOneLine && text.length <= MOST_CHARACTERS ? text : `${text.slice(0, MOST_CHARACTERS - 1)}…`;
+  return focus(enterText(desk, whole), desk.focusKey);
 }

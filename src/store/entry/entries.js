@@ -1,51 +1,69 @@
 // An entry is all that a field holds:
 //   quantity     the key of the field's variable, or of the stand-in that has its row
 //   value        in SI. Text that is no number has none.
-//   unit         the name of the unit that it was given in
-//   text         the digits typed. An entry that came from a size, a fix, an answer or a material has none.
-//   isUnitNamed  the user finished it with a unit key
+//   unit         the name of the unit that its row was in when it was given
+//   text         the digits typed. An entry that came from a size, a fix, an offer or a material has none.
+//   isUnitNamed  the user said what unit it is in
 //   isSigned     it was given for a quantity that may be 0 or less
 //   readsAs      on Full: the { quantity, unit } that digits typed over it are read in
+//   hasSized     on a percent full: a pipe was sized for it
 //   material     the name of the material that it was picked from
 // A notation is how a row reads digits: { quantity, unit }, both as objects.
-import { counterpartOf, fromSI, planOf, quantityOf, toSI, unitNamed } from '../../hydraulics';
-import { asShown, numberIn, spelledUnit } from './numberText';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { counterpartOf, findUnit, fromSI, planOf, quantityOf, toSI } from '../../hydraulics';
 
 export const fieldOf = (calculation, key) => planOf(calculation).fields.find((field) => field.key === key);
 
 export const quantityIn = (field, key) => field.quantities.find((quantity) => quantity.key === key);
 
+export const isLimit = ({ variable }) => variable.group === 'limit';
+
 /** The field's entry, unless this calculation cannot use it and has set it aside. */
 export function entryIn({ entries }, field) {
   const entry = entries[field.key];
-  const quantity = field.role !== 'result' && quantityIn(field, entry?.quantity);
-  const hasLostItsSign = entry?.isSigned && entry.value <= 0 && quantity?.min >= 0;
+  const quantity = entry && field.role !== 'result' && quantityIn(field, entry.quantity);
+  const hasLostItsSign = quantity && entry.isSigned && entry.value <= 0 && quantity.min >= 0;
   return quantity && !hasLostItsSign ? entry : undefined;
 }
 
-/** An entry that was backspaced to nothing holds only its unit, until the field is left. */
+/** An entry that was backspaced to nothing holds only its quantity, until the field is left. */
 export const isFilled = (entry) => entry !== undefined && entry.text !== '';
 
 export const hasEntries = ({ entries }) => Object.values(entries).some(isFilled);
 
+/** A percent full that sizes a pipe goes on judging it while its depth is the unknown. */
+function sizingRuleOf({ entries: { depth }, solveFor }, { isSizing }) {
+  const isRule = depth?.quantity === 'depthRatio' && depth.value > 0 && depth.value < 1;
+  return isRule && (isSizing || (solveFor === 'depth' && depth.hasSized)) ? depth.value : undefined;
+}
+
 /** What the rows show, as the solver's inputs. */
-export function inputsOf(calculation) {
+export const inputsOf = weakMapMemoize((calculation) => {
+  const plan = planOf(calculation);
   const inputs = {};
-  for (const field of planOf(calculation).inputFields) {
+  for (const field of plan.inputFields) {
     const entry = entryIn(calculation, field);
     if (isFilled(entry)) inputs[entry.quantity] = entry.value ?? NaN;
   }
-  return inputs;
-}
+  const sizedDepthRatio = sizingRuleOf(calculation, plan);
+  return sizedDepthRatio ? { ...inputs, sizedDepthRatio } : inputs;
+});
 
+/** A quantity in the unit that its row has for it. */
+export const notationFor = (calculation, quantity) => ({
+  quantity,
+  unit: counterpartOf(
+    quantity,
+    calculation.units[quantity.key],
+    calculation.unitSystem,
+    inputsOf(calculation),
+  ),
+});
+
+/** How a bare number typed in the field would be read. */
 export function notationOf(calculation, field) {
   const entry = entryIn(calculation, field);
-  const named = entry?.readsAs ?? entry;
-  const quantity = quantityIn(field, named?.quantity) ?? field.variable;
-  return {
-    quantity,
-    unit: counterpartOf(quantity, named?.unit, calculation.unitSystem, inputsOf(calculation)),
-  };
+  return notationFor(calculation, quantityIn(field, (entry?.readsAs ?? entry)?.quantity) ?? field.variable);
 }
 
 export const namesOf = ({ quantity, unit }) => ({
@@ -54,23 +72,17 @@ export const namesOf = ({ quantity, unit }) => ({
   ...(quantity.min < 0 && { isSigned: true }),
 });
 
-/** A keyboard may spell the unit after the digits. */
-function digitsOf(text, unit) {
-  const spelled = spelledUnit(text, unit);
-  return spelled?.isComplete ? spelled.digits : text;
-}
+/** Finished digits whose unit the user has named. */
+export const namedEntry = (notation, text, number = Number(text)) => ({
+  ...namesOf(notation),
+  text,
+  value: toSI(number, notation.unit),
+  isUnitNamed: true,
+});
 
-export function typedEntry(notation, text) {
-  const number = numberIn(digitsOf(text, notation.unit));
-  return { ...namesOf(notation), text, ...(number !== undefined && { value: toSI(number, notation.unit) }) };
-}
-
-/** A typed number as it is kept once its field is left: "2," and "2 ft" are "2". */
-export const finishedText = (text, unit) => asShown(digitsOf(text, unit)).replace(/\.$/, '');
-
-/** A value that the app supplies, in the unit that the row already has. */
+/** A value that the app supplies for a field's own variable, in the unit that its row has. */
 export const suppliedEntry = (calculation, key, value) => ({
-  ...namesOf(notationOf(calculation, fieldOf(calculation, key))),
+  ...namesOf(notationFor(calculation, fieldOf(calculation, key).variable)),
   value,
 });
 
@@ -78,24 +90,26 @@ export const suppliedEntry = (calculation, key, value) => ({
 export function fullEntry(calculation, field, notation) {
   const before = notationOf(calculation, field);
   const isDepth = [field.variable, notation.quantity].includes(before.quantity);
-  const readsAs = namesOf(isDepth ? before : notationOf({ ...calculation, entries: {} }, field));
+  const readsAs = namesOf(isDepth ? before : notationFor(calculation, field.variable));
   return { ...namesOf(notation), value: notation.quantity.fullValue, readsAs };
 }
 
-/** The calculation with one entry replaced or, given none, removed. */
+/** An exponent changes its coefficient's unit, and the number that was typed must stay as it was. */
+function withNumbersKept(before, after, changedKey) {
+  const { structure } = planOf(after);
+  const kept = Object.entries(after.entries).flatMap(([key, entry]) => {
+    const quantity = quantityOf(structure, entry.quantity);
+    if (key === changedKey || !quantity?.exponentOf || entry.value === undefined) return [];
+    const [from, to] = [before, after].map((state) => findUnit(quantity, entry.unit, inputsOf(state))?.unit);
+    return from?.size === to?.size ? [] : [[key, { ...entry, value: toSI(fromSI(entry.value, from), to) }]];
+  });
+  return kept.length > 0 ? { ...after, entries: { ...after.entries, ...Object.fromEntries(kept) } } : after;
+}
+
+/** The calculation with one entry replaced or, given none, removed. The row is then in the entry's unit. */
 export function withEntry(calculation, key, entry) {
   const entries = { ...calculation.entries, [key]: entry };
   if (!entry) delete entries[key];
-  const changed = { ...calculation, entries };
-
-  // An exponent changes its coefficient's unit, and the number that was typed must stay as it was.
-  const states = [inputsOf(calculation), inputsOf(changed)];
-  for (const [otherKey, other] of Object.entries(entries)) {
-    const quantity = quantityOf(planOf(calculation).structure, other.quantity);
-    if (otherKey === key || !quantity || other.value === undefined) continue;
-    const [before, after] = states.map((inputs) => unitNamed(quantity, other.unit, inputs));
-    if (before?.size !== after?.size)
-      entries[otherKey] = { ...other, value: toSI(fromSI(other.value, before), after) };
-  }
-  return changed;
+  const units = entry ? { ...calculation.units, [entry.quantity]: entry.unit } : calculation.units;
+  return withNumbersKept(calculation, { ...calculation, entries, units }, key);
 }

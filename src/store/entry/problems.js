@@ -1,22 +1,33 @@
 // What is wrong with a field, and when to say so.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { checkInputs, planOf, problemText, toSI } from '../../hydraulics';
-import { entryIn, fieldOf, inputsOf, isFilled, namesOf, quantityIn } from './entries';
-import { isAmbiguous, isReadable, numberIn, spansWithinReach, spelledUnit } from './numberText';
+import { entryIn, fieldOf, inputsOf, isFilled, namesOf, notationOf, quantityIn, withEntry } from './entries';
+import { isAmbiguous, isPlain, plainNumberIn, spansWithinReach } from './numberText';
+import { couldBecomeReadable } from './printedNumbers';
+import { readingOf } from './typedEntries';
 import { notationsFor } from './unitKeys';
 
-const isMissing = (calculation, field) => field.role === 'required' && !isFilled(entryIn(calculation, field));
+export const isMissing = (calculation, field) =>
+  field.role === 'required' && !isFilled(entryIn(calculation, field));
+
+/** The inputs with their defaults, as `values`, and any `problems` by quantity. */
+export const checkedInputsOf = weakMapMemoize((calculation) =>
+  checkInputs(planOf(calculation), calculation.unitSystem, inputsOf(calculation)),
+);
 
 /** The problem with each filled field that has one, by the field's key. */
 export function problemsOf(calculation) {
-  const plan = planOf(calculation);
-  const { problems } = checkInputs(plan, calculation.unitSystem, inputsOf(calculation));
+  const { problems } = checkedInputsOf(calculation);
   const found = {};
-  for (const field of plan.inputFields) {
+  for (const field of problems ? planOf(calculation).inputFields : []) {
     const entry = entryIn(calculation, field);
     if (isFilled(entry) && problems[entry.quantity]) found[field.key] = problems[entry.quantity];
   }
   return found;
 }
+
+/** Whether a field would be red with this entry. */
+export const wouldRefuse = (calculation, key, entry) => key in problemsOf(withEntry(calculation, key, entry));
 
 /** The first field that keeps Calc off. */
 export function firstUnready(calculation) {
@@ -39,21 +50,31 @@ function entriesWithinReach(text, notations) {
   );
 }
 
+/** For each red field's key, whether more keys in the one being typed could mend it. */
+function mendableBy(calculation, typingKey) {
+  const { text } = calculation.entries[typingKey];
+  const field = fieldOf(calculation, typingKey);
+  const notations = notationsFor(calculation, field);
+  if (plainNumberIn(text) === undefined) {
+    const isUnfinished =
+      isPlain(text) ||
+      (!isAmbiguous(text) && couldBecomeReadable(text, notationOf(calculation, field), notations));
+    return (key) => key === typingKey && isUnfinished;
+  }
+  const reachable = entriesWithinReach(text, notations);
+  return (key) =>
+    reachable.some(
+      (entry) =>
+        !problemsOf({ ...calculation, entries: { ...calculation.entries, [typingKey]: entry } })[key],
+    );
+}
+
 /** The problems that turn a field red. While `typingKey` is being typed, one that more keys could mend waits. */
 export function problemsToShow(calculation, typingKey) {
   const problems = problemsOf(calculation);
   if (!typingKey || Object.keys(problems).length === 0) return problems;
-
-  const { text } = calculation.entries[typingKey];
-  const notations = notationsFor(calculation, fieldOf(calculation, typingKey));
-  const digits = notations.map(({ unit }) => spelledUnit(text, unit)).find(Boolean)?.digits ?? text;
-  const reachable = numberIn(digits) === undefined ? [] : entriesWithinReach(digits, notations);
-  const isBareSign = isReadable(digits) && numberIn(digits) === undefined;
-
-  const mends = (key) => (entry) =>
-    !problemsOf({ ...calculation, entries: { ...calculation.entries, [typingKey]: entry } })[key];
-  const waits = (key) => (key === typingKey && isBareSign) || reachable.some(mends(key));
-  return Object.fromEntries(Object.entries(problems).filter(([key]) => !waits(key)));
+  const isMendable = mendableBy(calculation, typingKey);
+  return Object.fromEntries(Object.entries(problems).filter(([key]) => !isMendable(key)));
 }
 
 /** Why a field is refused. */
@@ -63,7 +84,9 @@ export function problemMessage(calculation, field, problem, reader) {
     const { structure } = planOf(calculation);
     return problemText(structure, quantityIn(field, quantity), problem, inputsOf(calculation), reader);
   }
+  const [a, b] = readingOf(calculation, field, text).eitherWay ?? [];
+  if (a) return `This could mean ${a}H:${b}V or ${a}V:${b}H. Type the one you mean.`;
   return isAmbiguous(text)
     ? `This could mean ${text.replace(',', '').trim()} or ${text.replace(',', '.').trim()}. Type the one you mean.`
-    : 'This is not a plain number. Use only digits and one decimal mark.';
+    : 'This is not a number that the row can read. Use digits, with one of its units if you like.';
 }

@@ -1,16 +1,18 @@
-import { planOf, unitsOf, withUnit } from '../../hydraulics';
+import { planOf, unitsOf } from '../../hydraulics';
 import { entryIn, inputsOf, notationOf } from './entries';
 
-/** Each has its unit's `job`: 'base', 'small' or 'daily'. Velocity `isTaken` once it stands in the other of its rows. */
+const isWayIn = ({ quantity, kind }) => quantity.keyUnit === kind;
+
+/** Each also has its unit's `kind`. Velocity `isTaken` once it stands in the other of its rows. */
 function everyNotation(calculation, field) {
   const inputs = inputsOf(calculation);
   const others = planOf(calculation).inputFields.filter((other) => other !== field);
   return field.quantities.flatMap((quantity) => {
     const isTaken = others.some((other) => entryIn(calculation, other)?.quantity === quantity.key);
-    const units = Object.entries(unitsOf(quantity, calculation.unitSystem, inputs));
-    // The key into a stand-in comes last, so that it keeps its place once the stand-in's other unit joins it.
-    if (quantity.keyUnit === 'base') units.reverse();
-    return units.map(([job, unit]) => ({ quantity, unit, job, isTaken }));
+    // The key into a stand-in comes first, so that it keeps its place once the stand-in's other unit joins it.
+    return Object.entries(unitsOf(quantity, calculation.unitSystem, inputs))
+      .map(([kind, unit]) => ({ quantity, unit, kind, isTaken }))
+      .sort((a, b) => isWayIn(b) - isWayIn(a));
   });
 }
 
@@ -18,33 +20,38 @@ function everyNotation(calculation, field) {
 export const notationsFor = (calculation, field) =>
   everyNotation(calculation, field).filter(({ isTaken }) => !isTaken);
 
-const KEY_IDS = { base: 'base-unit', small: 'unit', daily: 'mgd' };
-
-const isWayIn = ({ quantity, job }) => quantity.keyUnit === job;
-
-function keyFor(notation) {
-  const { quantity, unit, job } = notation;
-  const id = isWayIn(notation) ? `as-${quantity.key}` : KEY_IDS[job];
-  return { id, label: withUnit(unit.label, quantity.keyWords), notation };
-}
+const KEY_IDS = { base: 'base-unit', small: 'unit', daily: 'mgd', reciprocal: 'one-in' };
 
 /**
- * A field's unit keys, each { id, label, notation }: those of the quantity that it holds, and one into each other
- * quantity. The one that `isFull` needs no digits.
+ * A field's unit keys, each { id, label, notation, isLit }: its variable's, those of the quantity that it holds, and one
+ * into each other quantity. The one that `isFull` needs no digits.
  */
 export function unitKeysFor(calculation, field) {
-  const notations = everyNotation(calculation, field);
-  if (notations.length === 1) return [];
   const { variable } = field;
-  const held = notationOf(calculation, field).quantity;
-  const hasOneUnit = notations.filter(({ quantity }) => quantity === held).length === 1;
+  const held = notationOf(calculation, field);
+  const notations = everyNotation(calculation, field).filter(
+    (notation) => notation.quantity === variable || notation.quantity === held.quantity || isWayIn(notation),
+  );
+  if (notations.length === 1) return [];
+  // A stand-in's second unit takes the id of its kind.
+  const second = notations.find((notation) => notation.quantity !== variable && !isWayIn(notation));
+
+  function idOf(notation) {
+    const { quantity, kind } = notation;
+    if (isWayIn(notation)) return `as-${quantity.key}`;
+    if (notation === second || !second) return KEY_IDS[kind];
+    return kind === 'base' ? `as-${variable.key}` : `as-${variable.key}-${KEY_IDS[kind]}`;
+  }
+
+  function labelOf({ quantity, unit }) {
+    const sharesUnits = quantity !== held.quantity && quantity.dimension === held.quantity.dimension;
+    const words = quantity.keyWords ?? (sharesUnits && variable.shortLabel.toLowerCase());
+    return [unit.label, words].filter(Boolean).join(' ');
+  }
 
   return notations.flatMap((notation) => {
-    const { quantity, unit, job } = notation;
-    if (quantity.fullValue) return [keyFor(notation), { id: 'full', label: 'Full', notation, isFull: true }];
-    if (quantity === held || isWayIn(notation)) return keyFor(notation);
-    if (quantity !== variable || job !== 'base') return [];
-    const label = withUnit(unit.label, variable.shortLabel.toLowerCase());
-    return { id: hasOneUnit ? KEY_IDS.base : `as-${variable.key}`, label, notation };
+    const isLit = notation.quantity === held.quantity && notation.unit.name === held.unit.name;
+    const key = { id: idOf(notation), label: labelOf(notation), notation, isLit };
+    return notation.quantity.fullValue ? [key, { id: 'full', label: 'Full', notation, isFull: true }] : key;
   });
 }

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { Rating } from '../../../components/result/Rating';
-import { buildRating, shareRating } from '../../../services/rating';
+import { buildRating, shareRating } from '../../../services/tables/rating';
 
-export const CalculatorRating = memo(function CalculatorRating({ calculation, decimals }) {
+export const CalculatorRating = memo(function CalculatorRating({ calculation, decimals, about }) {
   const rating = buildRating(calculation, decimals);
-  return rating ? <Rating rating={rating} onShare={() => shareRating(calculation, rating)} /> : null;
+  return rating ? (
+    <Rating rating={rating} about={about} onShare={() => shareRating(calculation, rating)} />
+  ) : null;
 });

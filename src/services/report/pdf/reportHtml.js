@@ -26,6 +26,8 @@ header { margin-bottom: 6px; padding-bottom: 7px; border-bottom: 2px solid ${col
 .summary { align-items: center; }
 .answer { font-size: 24px; font-weight: bold; color: ${colours.roles.result.ink}; }
 .failure { margin: 2px 0; font-size: 15px; font-weight: bold; color: ${colours.roles.invalid.ink}; }
+.meets { font-weight: bold; color: ${colours.roles.result.ink}; }
+.misses, .unchecked { font-weight: bold; color: ${colours.roles.invalid.ink}; }
 .soft { color: ${colours.softInk}; }
 figure { text-align: center; }
 svg { display: block; width: 100%; max-height: 160px; }
@@ -36,8 +38,8 @@ b { white-space: nowrap; }`;
 
 const paragraphs = (lines) => lines.map((line) => markup`<p>${line}</p>`);
 
-const answerBlock = ({ title, value, second, isFailure }) =>
-  markup`<div><p>${title}</p><p class="${isFailure ? 'failure' : 'answer'}">${value}</p><p>${second}</p></div>`;
+const answerBlock = ({ title, value, second, isFailure, verdict }) =>
+  markup`<div><p>${title}</p><p class="${isFailure ? 'failure' : 'answer'}">${value}</p><p>${second}</p>${verdict && markup`<p class="${verdict.outcome}">${verdict.text}</p>`}</div>`;
 
 const figure = (drawing) =>
   markup`<figure>${drawingSvg(drawing, FONT)}<figcaption class="soft">${drawing.caption}</figcaption></figure>`;

@@ -48,17 +48,25 @@ const masthead = ({ title, facts }) => [
 ];
 
 function summary({ answer, drawing }) {
+  const { verdict } = answer;
   const words = {
     stack: [
       answer.title,
       { text: answer.value, style: answer.isFailure ? 'failure' : 'answer' },
       answer.second,
+      verdict
+        ? {
+            text: verdict.text,
+            bold: true,
+            color: colours.roles[verdict.outcome === 'meets' ? 'result' : 'invalid'].ink,
+          }
+        : '',
     ],
     style: 'summary',
   };
   if (!drawing) return words;
   return sideBySide([
-    [{ ...words, marginTop: MOST_DRAWING_HEIGHT / 4 }],
+    [{ ...words, marginTop: MOST_DRAWING_HEIGHT / 6 }],
     [
       { svg: drawingSvg(drawing, FONT).source, fit: [COLUMN, MOST_DRAWING_HEIGHT], alignment: 'center' },
       { text: drawing.caption, style: 'soft', alignment: 'center' },

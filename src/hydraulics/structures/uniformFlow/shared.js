@@ -1,10 +1,13 @@
 // What pipes and channels have in common.
-import { manningFlow, measureUniformFlow } from '../manning.js';
+import { outputsNamed, SECTION_OUTPUTS } from '../../quantities/outputs.js';
+import { share } from '../../quantities/variables.js';
+import { byPowerLaw } from '../definition.js';
+import { CLOSED_LIMITS, OPEN_LIMITS, velocitiesInOrder } from '../limits.js';
 import { note } from '../notes.js';
-import { outputsNamed, SECTION_OUTPUTS } from '../quantities/outputs.js';
-import { MAX_LENGTH, share, speed } from '../quantities/variables.js';
-import { BRACKET_FLOOR, exceeds, findRoot } from '../solving/rootFinder.js';
-import { hec22 } from './references.js';
+import { hec22 } from '../references.js';
+import { notAbove } from '../rules.js';
+import { manningFlow, measureCapacity, measureUniformFlow } from './manning.js';
+import { velocityStandIns } from './velocity.js';
 
 const OUTPUTS = [
   ...SECTION_OUTPUTS,
@@ -13,36 +16,8 @@ const OUTPUTS = [
 
 const steepBed = note('steep-slope', ({ slope }) => slope);
 
-const velocity = speed(
-  'velocity',
-  'Velocity',
-  'V',
-  'When slope is the unknown, the mean velocity may be given in place of the flow or of the depth.',
-  { onlyFor: 'slope', relation: 'Q = V·A', keyUnit: 'base', usual: [0.3, 6] },
-);
-
-/** `topKey` names the input, if any, that the water cannot rise above. */
-function velocityStandIns(sectionOf, topKey) {
-  const topOf = (values) => values[topKey] ?? MAX_LENGTH;
-  const flowAt = (values, depth) => values.velocity * sectionOf(values).at(depth).area;
-
-  function overflow(values) {
-    const limit = flowAt(values, topOf(values));
-    const bound = { key: 'depth', value: topOf(values), limitKey: values[topKey] && topKey };
-    return exceeds(values.flow, limit) && { limitSide: 'most', limit, bound };
-  }
-
-  function depthFor(values) {
-    const top = topOf(values);
-    if (!exceeds(flowAt(values, top), values.flow)) return top;
-    return findRoot((depth) => flowAt(values, depth), values.flow, top * BRACKET_FLOOR ** 3, top);
-  }
-
-  return [
-    { ...velocity, standsFor: 'flow', resolve: (values) => flowAt(values, values.depth) },
-    { ...velocity, standsFor: 'depth', resolve: depthFor, overflow },
-  ];
-}
+/** The last two unknowns of every pipe and channel. */
+export const SLOPE_AND_ROUGHNESS = { slope: byPowerLaw(1 / 2), n: byPowerLaw(-1) };
 
 const percentFull = (top) =>
   share(
@@ -57,8 +32,8 @@ const percentFull = (top) =>
       keyUnit: 'base',
       keyWords: 'full',
       fullValue: 1,
-      default: () => 1,
-      defaultInWords: 'flowing full',
+      default: (constants, { maxDepthRatio }) => maxDepthRatio ?? 1,
+      defaultInWords: ({ maxDepthRatio }) => (maxDepthRatio < 1 ? 'at the limit' : 'flowing full'),
       usual: [0.05, 1],
       mistakenFor: (number) => [{ value: number }],
     },
@@ -72,14 +47,20 @@ const manningFormulas = (geometry, more) => [
   'yc is the depth at which Q²·T = g·A³;  Sc is the slope at which y = yc',
 ];
 
+/** `topKey` names the input that the water cannot rise above. */
 export const openFlow = (sectionOf, geometry, topKey) => ({
   standIns: velocityStandIns(sectionOf, topKey),
+  limits: OPEN_LIMITS,
+  rules: [notAbove('depth', topKey), velocitiesInOrder],
   flow: (values, constants) => manningFlow(sectionOf(values).at(values.depth), values, constants),
-  outputs: outputsNamed([...OUTPUTS, 'maxShear']),
+  outputs: outputsNamed([...OUTPUTS, 'maxShear', 'freeboard', 'depthWithFreeboard']),
   measure: (values, constants) => measureUniformFlow(sectionOf(values), values, constants),
   notes: [steepBed],
   rating: { levelKey: 'depth', topKey },
-  formulas: manningFormulas(geometry, 'τd = γ·y·S'),
+  formulas: [
+    ...manningFormulas(geometry, 'τd = γ·y·S'),
+    { when: 'Height known', applies: ({ values }) => values.height !== undefined, lines: ['f = h − y'] },
+  ],
   constants: ['manning', 'gravity', 'unitWeight'],
   assumptions: [
     'Steady, uniform flow by Manning’s formula, with one n over the whole section and at every depth.',
@@ -88,7 +69,7 @@ export const openFlow = (sectionOf, geometry, topKey) => ({
   references: [hec22('Manning’s formula, eq. 6.5; Froude number, eq. 6.4')],
 });
 
-export const CLOSED_OUTPUTS = [...OUTPUTS, 'depthRatio', 'flowRatio', 'fullFlow'];
+export const CLOSED_OUTPUTS = [...OUTPUTS, 'depthRatio', 'flowRatio', 'fullFlow', 'fullVelocity'];
 
 /** A pipe or box, whose inside height is the variable `top`. `nearFull` is its { note, assumption } for high flows. */
 export function closedFlow(sectionOf, geometry, top, nearFull) {
@@ -96,9 +77,11 @@ export function closedFlow(sectionOf, geometry, top, nearFull) {
   return {
     ...open,
     standIns: [percentFull(top), ...open.standIns],
+    limits: CLOSED_LIMITS,
     outputs: outputsNamed(CLOSED_OUTPUTS),
+    capacity: (values, constants) => measureCapacity(sectionOf(values), values, constants),
     notes: [nearFull.note, steepBed],
-    formulas: manningFormulas(geometry, `Qf is Q at y = ${top.symbol}`),
+    formulas: manningFormulas(geometry, `Qf and Vf are Q and V at y = ${top.symbol}`),
     assumptions: [...open.assumptions, nearFull.assumption],
   };
 }

@@ -1,14 +1,22 @@
 // A standard size is { id, values }: its nominal name, and the variables that it sets, in SI. Lists rise in size.
-import { FOOT, INCH, toSI } from '../quantities/units.js';
+import { FOOT, INCH, toSI } from '../../quantities/units.js';
 
 const series = (from, to, step) => Array.from({ length: (to - from) / step + 1 }, (_, i) => from + i * step);
 
 const circles = (size, nominals) =>
   nominals.map((nominal) => ({ id: String(nominal), values: { diameter: toSI(nominal, { size }) } }));
 
-export const CIRCULAR_SIZES = {
-  US: circles(INCH, [...series(4, 12, 2), ...series(15, 36, 3), ...series(42, 144, 6)]),
-  SI: circles(1e-3, [...series(100, 300, 50), ...series(375, 900, 75), ...series(1050, 3600, 150)]),
+export const INCH_SIZES = circles(INCH, [...series(4, 12, 2), ...series(15, 36, 3), ...series(42, 144, 6)]);
+
+export const METRIC_SIZES = {
+  by75: circles(1e-3, [100, 150, 200, 225, 250, ...series(300, 1050, 75), ...series(1200, 3600, 150)]),
+  by100: circles(1e-3, [
+    ...series(100, 300, 50),
+    ...series(400, 1200, 100),
+    1400,
+    1500,
+    ...series(1600, 3000, 200),
+  ]),
 };
 
 // ASTM C507's nominal axes in inches, then the area (ft²) and hydraulic radius (ft) flowing full, as EPA SWMM 5.2

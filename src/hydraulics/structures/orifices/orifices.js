@@ -1,8 +1,8 @@
 import { note } from '../notes.js';
-import { area, length } from '../quantities/variables.js';
-import { box } from '../sections/box.js';
-import { circle } from '../sections/conduit.js';
-import { byForwardFormula, byPowerLaw } from '../solving/inversion.js';
+import { area, length, pipeSize } from '../../quantities/variables.js';
+import { box } from '../../sections/box.js';
+import { circle } from '../../sections/conduit.js';
+import { byForwardFormula, byPowerLaw } from '../definition.js';
 import {
   openingChoice,
   openingOutputs,
@@ -11,7 +11,7 @@ import {
   orificeVariables,
   SLOW_APPROACH,
 } from './openings.js';
-import { hec22, waterMeasurementManual } from './references.js';
+import { hec22, waterMeasurementManual } from '../references.js';
 
 const orifice = {
   constants: ['gravity'],
@@ -63,7 +63,7 @@ export const orificeCircular = {
   name: 'Circular orifice',
   subtype: 'Circular',
   choice: openingChoice({
-    sizes: [length('diameter', 'Diameter', 'D', 'The diameter of the opening.', { usual: [0.02, 1.1] })],
+    sizes: [pipeSize('diameter', 'Diameter', 'D', 'The diameter of the opening.', [0.02, 1.1])],
     sizeKey: 'diameter',
     planKey: 'diameter',
     sizePower: 2,
@@ -96,7 +96,12 @@ export const orificeGeneric = {
     'From the water surface down to the centre of the opening. With a submerged outlet, it is the difference between the two water levels.',
   ),
   flow: (values, constants) => orificeFlow(values, values.area, values.head, constants),
-  unknowns: { flow: byForwardFormula, area: byPowerLaw(1), head: byPowerLaw(1 / 2) },
+  unknowns: {
+    flow: byForwardFormula,
+    area: byPowerLaw(1),
+    head: byPowerLaw(1 / 2),
+    coefficient: byPowerLaw(1),
+  },
   outputs: openingOutputs(['velocity', 'area']),
   measure: (values) => ({ area: values.area, velocity: values.flow / values.area }),
   notes: [note('shallow-opening')],
@@ -118,7 +123,7 @@ export const orificeGeneric = {
       isClosed: true,
       poolLevel,
       dimensions: { left: ['head', side / 2, poolLevel] },
-      callouts: { bottomRight: 'area' },
+      namedInCaption: 'area',
     };
   },
   icon: iconOf('M9 20l4-6l8 1l2 6l-7 3z'),

@@ -1,29 +1,27 @@
-import { manningFlow } from '../manning.js';
+import { outputsNamed } from '../../quantities/outputs.js';
+import { bedSlope, flow, normalDepth, pipeSize, roughness, usually } from '../../quantities/variables.js';
+import { circle, ellipse } from '../../sections/conduit.js';
+import { byForwardFormula } from '../definition.js';
+import { SIZED_PIPE_LIMITS } from '../limits.js';
 import { note } from '../notes.js';
-import { outputsNamed } from '../quantities/outputs.js';
-import { bedSlope, flow, length, normalDepth, roughness, usually } from '../quantities/variables.js';
-import { circle, ellipse } from '../sections/conduit.js';
-import { byForwardFormula, byPowerLaw } from '../solving/inversion.js';
-import { exceeds } from '../solving/rootFinder.js';
-import { hec22 } from './references.js';
-import { atMost } from './rules.js';
-import { CIRCULAR_SIZES, ellipticalSizes, precastSizeOf } from './standardSizes.js';
-import { belowPeak, CLOSED_OUTPUTS, closedFlow } from './uniformFlow.js';
+import { hec22 } from '../references.js';
+import { criticalDepthInCircle, normalDepthInCircle, otherDepthInCircle } from './circleDepths.js';
+import { manningFlow, measureUniformFlow, otherDepthOf } from './manning.js';
+import { belowPeak, CLOSED_OUTPUTS, closedFlow, SLOPE_AND_ROUGHNESS } from './shared.js';
+import { ellipticalSizes, INCH_SIZES, METRIC_SIZES, precastSizeOf } from './standardSizes.js';
 
 // Nobody knows the depth in a pipe that has no size yet.
 const pipeDepth = { ...usually(normalDepth, 0.015, 2.2), optional: 'diameter' };
 
 /** `sizes` are the variables of its size, with its inside height last. */
-function pipe(sectionOf, sizes, geometry) {
+function pipe(sectionOf, otherDepthAt, sizes, geometry) {
   const top = sizes[sizes.length - 1];
   return {
     ...closedFlow(sectionOf, geometry, top, {
-      note: note('two-depths', sectionOf),
+      note: note('two-depths', otherDepthAt),
       assumption: 'Just under full, two depths carry the same flow. A solved depth is the lower one.',
     }),
     variables: [usually(flow, 5e-4, 15), pipeDepth, ...sizes, bedSlope, roughness],
-    rules: [atMost('depth', top.key)],
-    unknowns: { flow: byForwardFormula, depth: belowPeak(sectionOf, top.key) },
     remedies: ['slope'],
     references: [hec22('Manning’s formula, eq. 6.5; Froude number, eq. 6.4; pipes, chapter 9')],
   };
@@ -31,34 +29,40 @@ function pipe(sectionOf, sizes, geometry) {
 
 const round = pipe(
   ({ diameter }) => circle(diameter),
-  [length('diameter', 'Diameter', 'D', 'The inside diameter of the pipe.', { usual: [0.09, 2.2] })],
+  otherDepthInCircle,
+  [pipeSize('diameter', 'Diameter', 'D', 'The inside diameter of the pipe.', [0.09, 2.2])],
   ['θ = 2·acos(1 − 2·y/D), the wetted angle in radians', 'A = D²·(θ − sin θ)/8;  P = D·θ/2;  T = D·sin(θ/2)'],
 );
 
-/** A pipe sized for a depth near its crown can be above its full flow, so being as large is not enough. */
-const standardDiameterFor = (pipeValues, constants, unitSystem) =>
-  CIRCULAR_SIZES[unitSystem].find(
-    ({ values: { diameter } }) =>
-      !exceeds(pipeValues.diameter, diameter) &&
-      !exceeds(pipeValues.flow, manningFlow(circle(diameter).at(diameter), pipeValues, constants)),
-  )?.values.diameter;
+const inSeries = (label, metricSizes) => ({
+  label,
+  sizes: {
+    key: 'diameter',
+    heading: 'Size',
+    choiceKey: 'series',
+    listFor: (values, unitSystem) => (unitSystem === 'SI' ? metricSizes : INCH_SIZES),
+  },
+});
 
 export const circularPipe = {
   ...round,
   type: 'circularPipe',
   name: 'Circular pipe',
   unknowns: {
-    ...round.unknowns,
+    flow: byForwardFormula,
+    depth: normalDepthInCircle,
     diameter: ({ depth, depthRatio }) =>
       depthRatio ? { power: 8 / 3 } : { lowest: depth, limitKey: 'depth' },
-    slope: byPowerLaw(1 / 2),
+    ...SLOPE_AND_ROUGHNESS,
   },
-  sizes: { key: 'diameter', heading: 'Size', listFor: (values, unitSystem) => CIRCULAR_SIZES[unitSystem] },
-  measure(values, constants, { solveFor, unitSystem }) {
-    const outputs = round.measure(values, constants);
-    if (solveFor === 'diameter')
-      outputs.standardDiameter = standardDiameterFor(values, constants, unitSystem);
-    return outputs;
+  measure: (values, constants) =>
+    measureUniformFlow(circle(values.diameter), values, constants, criticalDepthInCircle),
+  limits: SIZED_PIPE_LIMITS,
+  choice: {
+    key: 'series',
+    label: 'Metric series',
+    help: 'In SI, the heading of the size list picks pipe that is sold in steps of 75 mm or of 100 mm, and solves again.',
+    options: { by75: inSeries('By 75', METRIC_SIZES.by75), by100: inSeries('By 100', METRIC_SIZES.by100) },
   },
   sketch: { diameter: 1, depth: 0.6 },
   outline: ({ diameter, depth }) => ({
@@ -71,11 +75,14 @@ export const circularPipe = {
   icon: { wall: 'M4 16a12 12 0 1 0 24 0a12 12 0 1 0-24 0', water: 'M4 16a12 12 0 0 0 24 0z' },
 };
 
+const ellipseOf = ({ span, rise }) => ellipse(span, rise);
+
 const oval = pipe(
-  ({ span, rise }) => ellipse(span, rise),
+  ellipseOf,
+  (values) => otherDepthOf(ellipseOf(values), values.depth),
   [
-    length('span', 'Span', 'B', 'The inside width of the pipe.', { usual: [0.25, 3.3] }),
-    length('rise', 'Rise', 'D', 'The inside height of the pipe.', { usual: [0.25, 3.3] }),
+    pipeSize('span', 'Span', 'B', 'The inside width of the pipe.', [0.25, 4.6]),
+    pipeSize('rise', 'Rise', 'D', 'The inside height of the pipe.', [0.25, 3.3]),
   ],
   [
     'φ = acos(1 − 2·y/D), in radians;  T = B·sin φ',
@@ -88,7 +95,7 @@ export const ellipticalPipe = {
   ...oval,
   type: 'ellipticalPipe',
   name: 'Elliptical pipe',
-  unknowns: { ...oval.unknowns, slope: byPowerLaw(1 / 2) },
+  unknowns: { flow: byForwardFormula, depth: belowPeak(ellipseOf, 'rise'), ...SLOPE_AND_ROUGHNESS },
   sizes: { key: 'rise', heading: 'Rise × span', listFor: ellipticalSizes },
   outputs: outputsNamed([...CLOSED_OUTPUTS, 'precastFullFlow']),
   measure(values, constants) {

@@ -1,47 +1,34 @@
 import { note } from '../notes.js';
-import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../quantities/outputs.js';
-import { flow, length, roughness, slope, usually } from '../quantities/variables.js';
-import { gutter } from '../sections/gutter.js';
-import { byForwardFormula, byPowerLaw, bySearch } from '../solving/inversion.js';
-import { BRACKET_FLOOR, exceeds } from '../solving/rootFinder.js';
-import { hec22 } from './references.js';
-import { moreThan } from './rules.js';
+import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../../quantities/outputs.js';
+import { flow, length, roughness, slope, usually } from '../../quantities/variables.js';
+import { gutter } from '../../sections/gutter.js';
+import { byForwardFormula, byPowerLaw, bySearch } from '../definition.js';
+import { BRACKET_FLOOR, exceeds } from '../../numerics/rootFinder.js';
+import { hec22 } from '../references.js';
+import { moreThan } from '../rules.js';
+import { GUTTER_LIMITS } from '../limits.js';
+import { splitFlow, uniformGutterFlow } from './gutterFlow.js';
 
 const DRAWN_CURB = 1.2;
 
-/** HEC-22 eq. 5.2, for a triangle of water against a curb. */
-const triangleFlow = (crossSlope, spread, { n, roadSlope }, constants) =>
-  (constants.gutter / n) * (crossSlope * spread) ** (5 / 3) * spread * Math.sqrt(roadSlope);
-
-/**
- * HEC-22 eqs. 5.6 to 5.8 in an equal form that holds at T = W and below, where Qs/(1 − Eo) is 0/0.
- * The pan carries a whole triangle at Sw, less the share of it that would lie beyond the pan.
- */
-function splitFlow(values, constants) {
-  const { crossSlope, gutterSlope, spread } = values;
-  const { pan, pavement, edgeDepth } = gutter(values).across(spread);
-  const triangleWidth = pan + edgeDepth / gutterSlope;
-  const panShare = -Math.expm1((8 / 3) * Math.log1p(-pan / triangleWidth));
-  return {
-    overPan: panShare * triangleFlow(gutterSlope, triangleWidth, values, constants),
-    overPavement: triangleFlow(crossSlope, pavement, values, constants),
-  };
-}
+const isOverCrown = ({ spread, crown }) => exceeds(spread, crown);
 
 const roadVariables = [
-  usually(flow, 5e-4, 1),
+  usually(flow, 5e-4, 4),
   slope(
     'crossSlope',
     'Cross slope',
     'Sx',
     'The pavement’s fall toward the curb divided by its width. 2% is 0.02.',
-    { usual: [0.003, 0.12] },
+    { usual: [0.003, 0.13] },
   ),
   slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.', {
     usual: [0.002, 0.16],
   }),
   length('spread', 'Spread', 'T', 'The width of the water, from the face of the curb out across the road.', {
-    usual: [0.3, 12],
+    usual: [0.3, 15],
+    readUpTo: 0,
+    remarkOn: (values) => isOverCrown(values) && 'As if there were no crown',
   }),
 ];
 
@@ -53,7 +40,7 @@ const curbDepth = (relation) =>
     relation,
     keyUnit: 'small',
     keyWords: 'at curb',
-    usual: [0.02, 0.3],
+    usual: [0.02, 0.5],
   });
 
 const gutterOutputs = (...more) =>
@@ -68,7 +55,48 @@ const gutterOutputs = (...more) =>
     },
   });
 
+const crown = length(
+  'crown',
+  'Curb to crown',
+  'Tc',
+  'From the face of the curb to the crown of the road. The water that would lie beyond it is taken off, which leaves one half of a street whose halves flow alike.',
+  { shortLabel: 'Crown', usual: [1, 20], readUpTo: 0 },
+);
+
+const overCrown = (lines) => ({ when: 'T > Tc', applies: ({ values }) => isOverCrown(values), lines });
+
+const BEYOND_CROWN = 'Qc = (Ku/n)·Sx^(5/3)·SL^(1/2)·(T − Tc)^(8/3)';
+const STOPS_AT_CROWN = 'A, P and the top width stop at the crown';
+
+function outline(values) {
+  const { spread, gutterWidth = 0, gutterSlope = 0, crown: toCrown } = values;
+  const section = gutter(values);
+  const { depth } = section.across(spread);
+  const curb = Math.max(depth * DRAWN_CURB, gutterWidth * gutterSlope);
+  const reach = toCrown ?? section.spreadAt(curb);
+  const road = [0, gutterWidth, reach].map((distance) => section.pointAt(distance));
+  return {
+    section,
+    wall: [[0, curb], ...road],
+    height: Math.max(curb, road[2][1]),
+    depth,
+    dimensions: {
+      left: ['depth', 0, depth],
+      top: isOverCrown(values) ? ['topWidth', 0, toCrown] : ['spread', 0, spread],
+      bottom: toCrown ? ['crown', 0, toCrown] : gutterWidth && ['gutterWidth', 0, gutterWidth],
+    },
+    callouts: [
+      gutterWidth && ['gutterSlope', section.pointAt(gutterWidth / 2), 'beneath'],
+      ['crossSlope', section.pointAt(gutterWidth + 0.55 * (reach - gutterWidth)), 'beneath'],
+    ],
+    namedInCaption: toCrown && gutterWidth && 'gutterWidth',
+  };
+}
+
 const road = {
+  details: [crown],
+  limits: GUTTER_LIMITS,
+  remedies: ['crossSlope', 'roadSlope'],
   measure(values) {
     const wetted = gutter(values).atSpread(values.spread);
     const outputs = measureSection(wetted, values.flow);
@@ -76,6 +104,7 @@ const road = {
     return outputs;
   },
   notes: [
+    note('over-crown', (values) => gutter(values).atSpread(values.spread).crownDepth),
     note('steep-slope', ({ roadSlope }) => roadSlope),
     note('steep-slope', (values, solved) => solved.crossSlope),
   ],
@@ -84,24 +113,9 @@ const road = {
   assumptions: [
     'Steady, uniform flow on a continuous grade, with no inlet control, ponding or tailwater.',
     'The curb is vertical and high enough to hold the water, and its friction is ignored.',
-    'The water does not reach the crown of the road.',
+    'With no crown given, the pavement goes on rising.',
   ],
-  outline(values) {
-    const { spread, gutterWidth = 0, gutterSlope = 0 } = values;
-    const section = gutter(values);
-    const { depth } = section.across(spread);
-    return {
-      section,
-      height: Math.max(depth * DRAWN_CURB, gutterWidth * gutterSlope),
-      depth,
-      dimensions: {
-        left: ['depth', 0, depth],
-        top: ['spread', 0, spread],
-        bottom: gutterWidth && ['gutterWidth', 0, gutterWidth],
-      },
-      callouts: { bottomLeft: gutterWidth && 'gutterSlope', bottomRight: 'crossSlope' },
-    };
-  },
+  outline,
 };
 
 export const gutterUniform = {
@@ -111,18 +125,20 @@ export const gutterUniform = {
   subtype: 'Uniform',
   variables: [...roadVariables, roughness],
   standIns: [curbDepth('T = d/Sx')],
-  flow: (values, constants) => triangleFlow(values.crossSlope, values.spread, values, constants),
+  flow: uniformGutterFlow,
   unknowns: {
     flow: byForwardFormula,
     // At a fixed depth, a steeper road holds a narrower triangle.
-    crossSlope: ({ depth }) => ({ power: depth ? -1 : 5 / 3 }),
+    crossSlope: (values) => (values.depth && values.crown ? {} : { power: values.depth ? -1 : 5 / 3 }),
     roadSlope: byPowerLaw(1 / 2),
-    spread: byPowerLaw(8 / 3),
+    spread: (values) => (values.crown ? {} : { power: 8 / 3 }),
+    n: byPowerLaw(-1),
   },
   outputs: gutterOutputs(),
   formulas: [
     'Q = (Ku/n)·Sx^(5/3)·SL^(1/2)·T^(8/3)',
     'd = T·Sx;  A = T·d/2;  P = d + T·√(1 + Sx²)',
+    overCrown([`Q is that, less ${BEYOND_CROWN}`, STOPS_AT_CROWN]),
     'R = A/P;  V = Q/A',
   ],
   references: [hec22('uniform gutter, eq. 5.2')],
@@ -187,7 +203,12 @@ export const gutterComposite = {
     roughness,
   ],
   standIns: [depression, curbDepth('T = W + (d − W·Sw)/Sx, or d/Sw inside the pan')],
-  rules: [moreThan('spread', 'gutterWidth'), panIsNotTooSteep, depthReachesPavement],
+  rules: [
+    moreThan('spread', 'gutterWidth'),
+    moreThan('crown', 'gutterWidth'),
+    panIsNotTooSteep,
+    depthReachesPavement,
+  ],
   flow(values, constants) {
     const { overPan, overPavement } = splitFlow(values, constants);
     return overPan + overPavement;
@@ -197,12 +218,14 @@ export const gutterComposite = {
     crossSlope: ({ depression: drop = 0, gutterWidth }) => ({ highest: 1 - drop / gutterWidth }),
     roadSlope: byPowerLaw(1 / 2),
     spread: bySearch,
+    n: byPowerLaw(-1),
   },
-  outputs: gutterOutputs('frontalRatio'),
+  outputs: gutterOutputs('frontalRatio', 'pavementFlow'),
   measure(values, constants) {
     const { overPan, overPavement } = splitFlow(values, constants);
     const outputs = road.measure(values);
     outputs.frontalRatio = overPan / (overPan + overPavement);
+    outputs.pavementFlow = overPavement;
     return outputs;
   },
   notes: [note('within-gutter'), ...road.notes],
@@ -223,6 +246,7 @@ export const gutterComposite = {
       applies: isInsidePan,
       lines: ['Q = (Ku/n)·Sw^(5/3)·SL^(1/2)·T^(8/3)', 'd = T·Sw;  A = T·d/2;  P = d + T·√(1 + Sw²);  Eo = 1'],
     },
+    overCrown([`Q and Qs are those, each less ${BEYOND_CROWN}, and Eo is then 1 − Qs/Q`, STOPS_AT_CROWN]),
     'R = A/P;  V = Q/A',
   ],
   references: [hec22('composite gutter, eqs. 5.6 to 5.8')],

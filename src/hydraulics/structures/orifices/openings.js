@@ -2,11 +2,11 @@
 //   { sizes, sizeKey, sizePower, sectionOf, wholeOf, centroidDepth, formulas: { whole, wetted }, planKey }
 // where `sizeKey` is the size that may be the unknown, which in a wall is the opening's height.
 import { note } from '../notes.js';
-import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../quantities/outputs.js';
-import { dischargeCoefficient, flow, length, MAX_LENGTH, usually } from '../quantities/variables.js';
-import { trapezoid } from '../sections/trapezoid.js';
-import { byForwardFormula, byPowerLaw, bySearch } from '../solving/inversion.js';
-import { exceeds } from '../solving/rootFinder.js';
+import { measureSection, outputsNamed, SECTION_OUTPUTS } from '../../quantities/outputs.js';
+import { dischargeCoefficient, flow, length, MAX_LENGTH, usually } from '../../quantities/variables.js';
+import { trapezoid } from '../../sections/trapezoid.js';
+import { byForwardFormula, byPowerLaw, bySearch } from '../definition.js';
+import { exceeds } from '../../numerics/rootFinder.js';
 
 const DRAWN_TAILWATER = 1.3;
 const DRAWN_RISER = 0.8;
@@ -38,6 +38,12 @@ export const openingOutputs = (keys) =>
     topWidth: { help: 'The width of a rectangular opening, or of the water in a part-full round one.' },
     velocity: { help: 'The mean velocity over that area, Q/A. The contracted jet is faster.' },
   });
+
+/** The unknowns that follow the head: any other size, and Cd. */
+const furtherUnknowns = ({ sizes, sizeKey }, bySize, coefficient = byPowerLaw(1)) => ({
+  ...Object.fromEntries(sizes.filter(({ key }) => key !== sizeKey).map(({ key }) => [key, bySize])),
+  coefficient,
+});
 
 function faceOutline({ sectionOf, sizeKey }, values, level, more) {
   const height = values[sizeKey];
@@ -107,8 +113,11 @@ function inWall(shape) {
     unknowns: {
       flow: byForwardFormula,
       [sizeKey]: ({ depth, head }) =>
-        depth ? shape.sizeAtDepth(depth) : { lowest: head < 0 ? -2 * head : undefined },
+        depth
+          ? shape.sizeAtDepth(depth)
+          : { origin: Math.max(-2 * head, 0), limitWords: 'the water barely above the invert' },
       head: () => ({ vary: 'depth', finish: (values) => (values.head = depthAboveInvert.resolve(values)) }),
+      ...furtherUnknowns(shape, byPowerLaw(1)),
     },
     outputs: openingOutputs([...SECTION_OUTPUTS, 'depth']),
     measure(values) {
@@ -164,6 +173,13 @@ function horizontal(shape) {
     weir * wholeOf(values).wettedPerimeter * values.head * Math.sqrt(values.head);
   const rimControls = (values, constants) => asWeir(values, constants) < asOrifice(values, constants);
 
+  /** Past the Cd at which the rim takes over, a greater one passes no more. */
+  function coefficientBelowRim(values, constants) {
+    const atRim = asWeir(values, constants) / asOrifice({ ...values, coefficient: 1 }, constants);
+    const narrowed = atRim < 1 && { highest: atRim, limitWords: 'the rim acting as a weir, whatever the Cd' };
+    return { power: 1, flow: asOrifice, ...narrowed };
+  }
+
   return {
     ...runningFull(shape),
     label: 'Horizontal',
@@ -174,7 +190,12 @@ function horizontal(shape) {
       'From the water surface down to the rim of the opening.',
     ),
     flow: (values, constants) => Math.min(asOrifice(values, constants), asWeir(values, constants)),
-    unknowns: { flow: byForwardFormula, [sizeKey]: bySearch, head: bySearch },
+    unknowns: {
+      flow: byForwardFormula,
+      [sizeKey]: bySearch,
+      head: bySearch,
+      ...furtherUnknowns(shape, bySearch, coefficientBelowRim),
+    },
     notes: [note('weir-controls', rimControls)],
     formulas: [
       {
@@ -221,7 +242,12 @@ const submerged = (shape) => ({
     'The difference between the water levels on the two sides of the opening.',
   ),
   flow: (values, constants) => orificeFlow(values, shape.wholeOf(values).area, values.head, constants),
-  unknowns: { flow: byForwardFormula, [shape.sizeKey]: byPowerLaw(shape.sizePower), head: byPowerLaw(1 / 2) },
+  unknowns: {
+    flow: byForwardFormula,
+    [shape.sizeKey]: byPowerLaw(shape.sizePower),
+    head: byPowerLaw(1 / 2),
+    ...furtherUnknowns(shape, byPowerLaw(1)),
+  },
   formulas: [ORIFICE_FORMULA, shape.formulas.whole, MEANS],
   assumptions: ['Tailwater covers the whole opening.', SLOW_APPROACH],
   outline(values) {

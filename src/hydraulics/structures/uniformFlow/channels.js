@@ -8,13 +8,12 @@ import {
   roughness,
   sideSlopes,
   usually,
-} from '../quantities/variables.js';
-import { box, reachesCrown } from '../sections/box.js';
-import { trapezoid } from '../sections/trapezoid.js';
-import { byForwardFormula, byPowerLaw, bySearch } from '../solving/inversion.js';
-import { BRACKET_FLOOR, findRoot } from '../solving/rootFinder.js';
-import { atMost } from './rules.js';
-import { belowPeak, closedFlow, openFlow } from './uniformFlow.js';
+} from '../../quantities/variables.js';
+import { box, reachesCrown } from '../../sections/box.js';
+import { trapezoid } from '../../sections/trapezoid.js';
+import { byForwardFormula, bySearch } from '../definition.js';
+import { BRACKET_FLOOR, findRoot } from '../../numerics/rootFinder.js';
+import { belowPeak, closedFlow, openFlow, SLOPE_AND_ROUGHNESS } from './shared.js';
 
 const DRAWN_BANK = 1.25;
 const USUAL_WIDTH = [0.15, 30];
@@ -30,27 +29,33 @@ const channelVariables = (...shape) => [
 ];
 
 function outline(values) {
-  const { depth, height, width, leftSlope } = values;
+  const { depth, height, width = 0, leftSlope, rightSlope } = values;
+  const top = height ?? depth * DRAWN_BANK;
   return {
     section: sectionOf(values),
-    height: height ?? depth * DRAWN_BANK,
+    height: top,
     depth,
     dimensions: {
       left: ['depth', 0, depth],
       right: height && ['height', 0, height],
       bottom: width && ['width', 0, width],
     },
-    callouts: leftSlope === undefined ? {} : { topLeft: 'leftSlope', topRight: 'rightSlope' },
+    callouts: leftSlope !== undefined && [
+      ['leftSlope', [-leftSlope * top, top], 'above'],
+      ['rightSlope', [width + rightSlope * top, top], 'above'],
+    ],
   };
 }
 
-const rectangleVariables = (height) =>
+const USUAL_HEIGHT = [0.15, 4];
+
+const rectangleVariables = (height, usualFreeboard) =>
   channelVariables(
-    usually(height, 0.15, 4),
+    usually(height, ...USUAL_HEIGHT),
     length('freeboard', 'Freeboard', 'f', 'When solving for height, the room to leave above the water.', {
-      onlyFor: 'height',
+      onlyFor: ['height'],
       optional: true,
-      default: () => 0,
+      default: (constants, inputs) => usualFreeboard(inputs),
       includesMin: true,
       usual: [0.06, 1.2],
     }),
@@ -71,6 +76,10 @@ const depthPlusFreeboard = ({ freeboard }) => ({
   finish: (values) => (values.height = values.depth + freeboard),
 });
 
+const belowTop =
+  (power) =>
+  ({ height }) => ({ power, highest: height, limitKey: 'height' });
+
 const openTop = {
   ...openFlow(sectionOf, [RECTANGLE, whenSolvingHeight('h = y + f')], 'height'),
   variables: rectangleVariables(
@@ -81,13 +90,14 @@ const openTop = {
       'The height of the open channel’s walls. When given, it limits the depth. As the unknown, it is normal depth plus freeboard.',
       { shortLabel: 'Height', optional: true },
     ),
+    ({ minFreeboard }) => minFreeboard ?? 0,
   ),
   unknowns: {
     flow: byForwardFormula,
-    depth: ({ height }) => ({ highest: height, limitKey: 'height' }),
+    depth: belowTop(),
     height: depthPlusFreeboard,
     width: bySearch,
-    slope: byPowerLaw(1 / 2),
+    ...SLOPE_AND_ROUGHNESS,
   },
   outline,
 };
@@ -98,25 +108,25 @@ const boxHeight = length(
   'height',
   'Height',
   'h',
-  'The inside height of the box. As the unknown, it is normal depth plus freeboard, and never less than the height that carries the flow when full.',
+  'The inside height of the box. As the unknown, it is normal depth plus freeboard, and never less than the height that carries the flow when full, or that keeps a greatest percent full.',
 );
 
-/** A box must both keep its freeboard and carry the flow when full, so its height is found on the lesser flow. */
-function leastBoxHeight(known) {
-  const open = depthPlusFreeboard(known);
+/** A box must leave the room asked for and carry the flow when full, so its height is found on the lesser flow. */
+function leastBoxHeight({ width, slope, n, freeboard, maxDepthRatio = 1 }) {
+  const open = depthPlusFreeboard({ freeboard });
+  const openFlowAt = (depth, constants) => openTop.flow({ width, slope, n, depth }, constants);
+  const deepestIn = (room) => Math.min(room, maxDepthRatio * (room + freeboard));
   return {
     ...open,
-    flow(values, constants) {
-      const { width, slope, n } = values;
-      const height = values.depth + values.freeboard;
+    flow({ depth: room }, constants) {
+      const height = room + freeboard;
       const fullFlow = closedTop.flow({ width, slope, n, height, depth: height }, constants);
-      return Math.min(openTop.flow(values, constants), fullFlow);
+      return Math.min(openFlowAt(deepestIn(room), constants), fullFlow);
     },
     finish(values, constants) {
       open.finish(values);
-      const { width, slope, n, depth: room } = values;
-      const flowAt = (depth) => openTop.flow({ width, slope, n, depth }, constants);
-      values.depth = findRoot(flowAt, values.flow, room / 2, room);
+      const deepest = deepestIn(values.depth);
+      values.depth = findRoot((depth) => openFlowAt(depth, constants), values.flow, deepest / 2, deepest);
     },
   };
 }
@@ -129,7 +139,9 @@ const closedTop = {
     [
       { when: 'Below the roof', applies: (solved) => !isFull(solved), lines: [RECTANGLE] },
       { when: 'Flowing full', applies: isFull, lines: ['A = b·h;  P = 2·(b + h)'] },
-      whenSolvingHeight('h is the greater of y + f and the height at which Qf = Q'),
+      whenSolvingHeight(
+        'h is the greatest of y + f, the height at which Qf = Q, and y over any greatest percent full',
+      ),
     ],
     boxHeight,
     {
@@ -138,7 +150,7 @@ const closedTop = {
         'The corners are square. Flowing full, the roof is wetted too, so the box carries less than it does just under the roof.',
     },
   ),
-  variables: rectangleVariables(boxHeight),
+  variables: rectangleVariables(boxHeight, () => 0),
   unknowns: { ...openTop.unknowns, depth: belowPeak(boxOf, 'height'), height: leastBoxHeight },
   outline: (values) => ({ ...outline(values), isClosed: true }),
 };
@@ -155,17 +167,23 @@ export const rectChannel = {
       closed: { ...closedTop, label: 'Closed box', qualifier: 'Closed box' },
     },
   },
-  rules: [atMost('depth', 'height')],
   remedies: ['height', 'width', 'slope'],
   sketch: { width: 1.6, depth: 0.7, height: 1 },
   icon: { wall: 'M5 6v20h22V6', water: 'M5 14v12h22V14z' },
 };
 
+const bankHeight = length(
+  'height',
+  'Bank height',
+  'h',
+  'The height of the lower bank above the bed. It limits the depth, and gives the freeboard.',
+  { shortLabel: 'Bank', usual: USUAL_HEIGHT },
+);
+
+const ditch = (geometry) => ({ ...openFlow(sectionOf, geometry, 'height'), details: [bankHeight], outline });
+
 export const trapChannel = {
-  ...openFlow(sectionOf, [
-    'A = b·y + (zL + zR)·y²/2;  T = b + (zL + zR)·y',
-    'P = b + y·[√(1 + zL²) + √(1 + zR²)]',
-  ]),
+  ...ditch(['A = b·y + (zL + zR)·y²/2;  T = b + (zL + zR)·y', 'P = b + y·[√(1 + zL²) + √(1 + zR²)]']),
   type: 'trapChannel',
   name: 'Trapezoidal channel',
   variables: channelVariables(
@@ -176,9 +194,9 @@ export const trapChannel = {
     }),
     ...sideSlopes,
   ),
-  unknowns: { flow: byForwardFormula, depth: bySearch, width: bySearch, slope: byPowerLaw(1 / 2) },
+  unknowns: { flow: byForwardFormula, depth: belowTop(), width: bySearch, ...SLOPE_AND_ROUGHNESS },
+  remedies: ['height', 'width', 'slope'],
   sketch: { width: 1.2, depth: 0.8, leftSlope: 1, rightSlope: 1 },
-  outline,
   icon: { wall: 'M2 8l8 17h12l8-17', water: 'M5 14l5 11h12l5-11z' },
 };
 
@@ -189,14 +207,16 @@ const oneSideSlopes = {
   sentence: () => 'At least one side slope must be more than 0.',
 };
 
+const vee = ditch(['A = (zL + zR)·y²/2;  T = (zL + zR)·y', 'P = y·[√(1 + zL²) + √(1 + zR²)]']);
+
 export const vChannel = {
-  ...openFlow(sectionOf, ['A = (zL + zR)·y²/2;  T = (zL + zR)·y', 'P = y·[√(1 + zL²) + √(1 + zR²)]']),
+  ...vee,
   type: 'vChannel',
   name: 'V-shaped channel',
   variables: channelVariables(...sideSlopes),
-  rules: [oneSideSlopes],
-  unknowns: { flow: byForwardFormula, depth: byPowerLaw(8 / 3), slope: byPowerLaw(1 / 2) },
+  rules: [...vee.rules, oneSideSlopes],
+  unknowns: { flow: byForwardFormula, depth: belowTop(8 / 3), ...SLOPE_AND_ROUGHNESS },
+  remedies: ['height', 'slope'],
   sketch: { depth: 0.8, leftSlope: 1.4, rightSlope: 1.4 },
-  outline,
   icon: { wall: 'M2 8l14 18L30 8', water: 'M7 14l9 12l9-12z' },
 };

@@ -1,10 +1,10 @@
-import { otherDepthOf } from './manning.js';
-import { FOOT } from './quantities/units.js';
-import { exceeds } from './solving/rootFinder.js';
-import { formatBrief, formatShare } from './wording/numbers.js';
+import { exceeds } from '../numerics/rootFinder.js';
+import { FOOT } from '../quantities/units.js';
 
 const LENGTH = { dimension: 'length' };
+const DEPTH = { key: 'depth', dimension: 'length' };
 const FLOW = { dimension: 'flow' };
+const SHARE = { dimension: 'share' };
 const WEIR_COEFFICIENT = { dimension: 'coefficient', exponentOf: () => 1.5 };
 
 const STEEP_SLOPE = 0.2;
@@ -23,6 +23,11 @@ const WEIR_LIMITS = {
     isPassed: ({ angle }) => exceeds(25, angle) || exceeds(angle, 100),
     words: () => 'the notch is outside 25° to 100°',
   },
+  'low-crest': {
+    isPassed: ({ head, crestHeight }) => exceeds(head, 2 * crestHeight),
+    words: () => 'the head is over twice the crest height',
+    isOurs: true,
+  },
 };
 
 // `test(subject, values, outputs, constants)` gives a note's `facts` in SI, or nothing. The subject is whatever the
@@ -31,12 +36,12 @@ const NOTES = new Map(
   Object.entries({
     'two-depths': {
       facts: ['flowRatio', 'otherDepth'],
-      test(sectionOf, values, { flowRatio }) {
-        const otherDepth = exceeds(flowRatio, 1) && otherDepthOf(sectionOf(values), values.depth);
+      test(otherDepthOf, values, { flowRatio }) {
+        const otherDepth = exceeds(flowRatio, 1) && otherDepthOf(values);
         return otherDepth > 0 && { flowRatio, otherDepth };
       },
       sentence: ({ flowRatio, otherDepth }, reader) =>
-        `This is ${formatShare(flowRatio * 100)}% of full flow, so the pipe also carries it at a depth of ${reader.inWords(LENGTH, otherDepth)}.`,
+        `At ${reader.inWords(SHARE, flowRatio)} of full flow the pipe can surcharge, and the depth could as well be ${reader.inWords(DEPTH, otherDepth)}.`,
     },
 
     'above-full-flow': {
@@ -54,6 +59,14 @@ const NOTES = new Map(
         `The flow stays inside the gutter, which is ${reader.inWords(LENGTH, gutterWidth)} wide.`,
     },
 
+    'over-crown': {
+      facts: ['crownDepth'],
+      test: (crownDepthOf, values) =>
+        exceeds(values.spread, values.crown) && { crownDepth: crownDepthOf(values) },
+      sentence: ({ crownDepth }, reader) =>
+        `The water stands ${reader.inWords(DEPTH, crownDepth)} deep over the crown, and this flow is one half of the street’s.`,
+    },
+
     'steep-slope': {
       facts: ['slope'],
       test(slopeOf, values, outputs) {
@@ -62,8 +75,8 @@ const NOTES = new Map(
       },
       sentence: ({ slope }, reader, answer) =>
         slope === answer
-          ? `This flow needs a slope of ${formatBrief(slope * 100)}%, which is very steep.`
-          : `The slope is ${formatBrief(slope * 100)}%, which is very steep: a grade of ${formatBrief(slope)}% would be ${formatBrief(slope / 100)}.`,
+          ? `This flow needs a slope of ${reader.brief(slope * 100)}%, which is very steep.`
+          : `The slope is ${reader.brief(slope * 100)}%, which is very steep: a grade of ${reader.brief(slope)}% would be ${reader.brief(slope / 100)}.`,
     },
 
     'weir-range': {
@@ -75,7 +88,10 @@ const NOTES = new Map(
       sentence({ passed }, reader) {
         const limits = Object.keys(WEIR_LIMITS).filter((limit) => [passed].flat().includes(limit));
         const words = limits.map((limit) => WEIR_LIMITS[limit].words(reader));
-        return `This is outside the Water Measurement Manual’s range: ${words.join(', and ')}.`;
+        const whose = limits.some((limit) => WEIR_LIMITS[limit].isOurs)
+          ? 'formula'
+          : 'Water Measurement Manual';
+        return `This is outside the ${whose}’s range: ${words.join(', and ')}.`;
       },
     },
 
@@ -83,7 +99,7 @@ const NOTES = new Map(
       facts: ['depth'],
       test: (isCovered, values, { depth }) => !isCovered(values) && { depth },
       sentence: ({ depth }, reader) =>
-        `The opening runs part full, with water ${reader.inWords(LENGTH, depth)} above its invert.`,
+        `The opening runs part full, with water ${reader.inWords(DEPTH, depth)} above its invert.`,
     },
 
     'weir-controls': {

@@ -1,0 +1,111 @@
+// A result against its limits.
+import { fromSI } from '../quantities/units.js';
+import { quantityOf } from '../quantities/variables.js';
+import { limitOf } from '../solving/judge.js';
+import { planOf } from '../solving/plan.js';
+import { formatBrief, formatNumber } from './numbers.js';
+import { amountOf, readSize, withUnit } from './readings.js';
+import { resultReader } from './results.js';
+
+const LIMIT_DIGITS = { significant: 4 };
+const MOST_DIGITS = 9;
+
+const leadOf = ({ lead, side }) => lead ?? `at ${side}`;
+
+const limitText = (number) => formatNumber(number, 0, LIMIT_DIGITS);
+
+/** Three digits, or as many more as show that a miss is one. */
+function valueText(number, limit, passes, digits = 3) {
+  const text = formatBrief(number, digits);
+  const isClear = passes || Number(text) !== Number(limitText(limit)) || digits === MOST_DIGITS;
+  return isClear ? text : valueText(number, limit, passes, digits + 1);
+}
+
+/** The limits that `inputs` set, in one line: "at least 18 in, at most 80 % full". */
+export function describeLimits(structure, inputs, reader) {
+  const phrases = structure.limits
+    .filter(({ key, group }) => group === 'limit' && Number.isFinite(inputs[key]))
+    .map((limit) => {
+      const unit = reader.unitOf(limit);
+      const amount = withUnit(limitText(fromSI(inputs[limit.key], unit)), unit.label);
+      return withUnit(`${leadOf(limit)} ${amount}`, limit.after);
+    });
+  return phrases.join(', ');
+}
+
+/** Each check as { key, title, amount, after, rule, unit, passes }, in its limit's unit. */
+export function describeChecks(calculation, decimals) {
+  const { structure } = planOf(calculation);
+  const reader = resultReader(calculation, decimals);
+  return calculation.result.checks.map((check) => {
+    const isFullFlow = check.key === 'fullFlow';
+    const limit = limitOf(structure, check.key);
+    const bounded = quantityOf(structure, isFullFlow ? 'flowRatio' : limit.bounds);
+    const unit = reader.unitOf(isFullFlow ? bounded : limit);
+    const [value, allowed] = (isFullFlow ? [check.value / check.limit, 1] : [check.value, check.limit]).map(
+      (each) => fromSI(each, unit),
+    );
+    return {
+      ...check,
+      title: bounded.label,
+      amount: withUnit(
+        valueText(value, allowed, check.passes, isFullFlow && value >= 100 ? 4 : 3),
+        unit.label,
+      ),
+      after: limit.after,
+      rule: `${leadOf(limit)} ${limitText(allowed)}`,
+      unit: unit.label,
+    };
+  });
+}
+
+/** "3.33 ft/s full (at least 2)". Two limits on one value share its brackets. */
+function listOf(checks) {
+  const rules = new Map();
+  for (const { amount, after, rule } of checks) {
+    const value = withUnit(amount, after);
+    rules.set(value, [...(rules.get(value) ?? []), rule]);
+  }
+  return [...rules].map(([value, some]) => `${value} (${some.join(', ')})`).join(', ');
+}
+
+/** What a limit that could not be checked asks for. */
+export function describeUnchecked(calculation, decimals) {
+  const { depthWithFreeboard } = calculation.result.outputs;
+  if (depthWithFreeboard === undefined) return undefined;
+  const height = quantityOf(planOf(calculation).structure, 'height');
+  const amount = resultReader(calculation, decimals).limit(height, depthWithFreeboard, 'least');
+  return `Needs a ${height.label.toLowerCase().split(' ')[0]} of ${amount}`;
+}
+
+/**
+ * { outcome, text, shortfall }, where the outcome is 'meets', 'misses' or 'unchecked', and the shortfall is the part of
+ * the text that is not met. With no limit given and nothing missed there is no verdict,
+ * since nothing is called good without saying against what.
+ */
+export function describeVerdict(calculation, decimals = 3) {
+  const checks = describeChecks(calculation, decimals);
+  const given = checks.filter(({ key }) => key !== 'fullFlow');
+  const overfull = checks.find(({ key, passes }) => key === 'fullFlow' && !passes);
+  const [missed, met] = [false, true].map((outcome) =>
+    listOf(given.filter(({ passes }) => passes === outcome)),
+  );
+  const unchecked = describeUnchecked(calculation, decimals);
+
+  const { standardDiameter: diameter } = calculation.result.outputs;
+  const pipe = diameter && amountOf(readSize({ diameter }, resultReader(calculation, decimals)));
+  if (!overfull && !missed && !unchecked) {
+    const subject = pipe && !met.startsWith(`${pipe} `) ? `${pipe}: ` : '';
+    return met ? { outcome: 'meets', text: subject + met } : undefined;
+  }
+
+  const shortfall = [
+    overfull && `Over capacity: ${overfull.amount} of full flow`,
+    missed && `${pipe ? `${pipe} misses` : 'Misses'}: ${missed}`,
+    unchecked,
+  ]
+    .filter(Boolean)
+    .join('. ');
+  const outcome = overfull || missed ? 'misses' : 'unchecked';
+  return { outcome, shortfall, text: met ? `${shortfall}. Meets: ${met}` : shortfall };
+}

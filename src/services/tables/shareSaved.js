@@ -1,0 +1,1 @@
+export { shareSaved } from './savedTable';
