@@ -35,7 +35,7 @@ userTest(
   async (user) => {
     await user.solve(HALF_FULL_PIPE);
     await saveAs(user, 'Outfall A');
-    await user.fill({ depth: 0.5 });
+    await user.fill({ depth: '.5 calc' });
     await user.sees('Edited from Outfall A');
     await user.tap('open-save');
     await user.sees('Save overwrites “Outfall A” (Flow Q = 11.311 cfs)');
@@ -165,11 +165,12 @@ userTest('Delete stops, and shows the record again, if another tab has saved ove
   await second.tap('open-saved');
   await second.tap('saved-delete');
   await first.page.bringToFront();
-  await saveAs(first, 'Outfall A, final');
+  await first.fill({ depth: 'full calc' });
+  await saveAs(first, 'Outfall A');
   await second.page.bringToFront();
   await second.tap('delete-confirm');
   await second.sees('This record has been saved again');
-  await second.sees('“Outfall A, final” will be deleted');
+  await second.sees(/^Flow Q = 22\.622 cfs\sSaved/);
 });
 
 userTest('the browser’s Back goes back one screen, and Forward finds no stale report', async (user) => {

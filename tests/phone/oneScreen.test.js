@@ -68,9 +68,5 @@ phoneTest('with four limits set, the next pipe shows its inputs, verdict and siz
   await phone.tap('open-saved');
   assert.match(phone.text('saved-row'), /size 18 in/);
   await phone.tap('saved-share');
-  const [file] = phone.sent.shares.flatMap(({ urls }) => urls);
-  assert.match(
-    Buffer.from(file.split(',')[1], 'base64').toString(),
-    /^\ufeffName,.*Manning’s n.*\nCircular pipe /,
-  );
+  assert.match(phone.sent.shares[0].files[0].text, /^\ufeffName,.*Manning’s n.*\nCircular pipe /);
 });

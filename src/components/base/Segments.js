@@ -15,7 +15,9 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   trackOnCover: { borderColor: theme.onCover },
-  segment: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  // Yoga and CSS share out spare room differently around a minWidth, so the label holds a segment's least width.
+  segment: { minWidth: 0, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  label: { minWidth: theme.size.touch - 2 * space.xs, textAlign: 'center' },
   // On a phone, a child that grows also stretches a track that has no width of its own.
   wide: { flexGrow: 1 },
   plain: { backgroundColor: theme.softInk },
@@ -53,7 +55,7 @@ export const Segments = memo(function Segments({
           onPress={() => onChoose(value)}
           style={[styles.segment, isWide && styles.wide, value === chosen && styles[tone]]}
         >
-          <Text variant="control" ink={value === chosen ? chosenInk : ink}>
+          <Text variant="control" ink={value === chosen ? chosenInk : ink} style={styles.label}>
             {text}
           </Text>
         </Touchable>

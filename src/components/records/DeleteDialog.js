@@ -11,7 +11,7 @@ export function DeleteDialog({ name, outcome, date, onDelete, onClose }) {
   return (
     <Dialog title="Delete this calculation?" onClose={onClose}>
       <Text>{`“${name}” will be deleted for good.`}</Text>
-      <Text variant="unit" ink="soft">{`${outcome}, saved ${date}`}</Text>
+      <Text variant="unit" ink="soft">{`${outcome}\nSaved ${date}`}</Text>
       {error ? (
         <Notice isError role="alert" headline="Could not delete" detail={WRITE_FAULTS[error.code]} />
       ) : null}
