@@ -56,7 +56,8 @@ function matchesOf(query) {
 
 /** The materials that match the most words of the query, grouped by category, with the best match first. */
 export function searchMaterials(query) {
-  const matches = query.trim() === '' ? MATERIALS : matchesOf(query);
+  // A size alone, as at the start of "24 in CMP", rules nothing out.
+  const matches = wordsOf(query).length > 0 || corrugationIn(query) ? matchesOf(query) : MATERIALS;
   return [...new Set(matches.map(({ category }) => category))].map((category) => ({
     category,
     materials: matches.filter((material) => material.category === category),

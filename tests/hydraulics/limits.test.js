@@ -110,6 +110,22 @@ test.each([
   ]);
 });
 
+test.each([
+  [10.26, 10.26, '10.26 ft spread (at most 10.26)'],
+  [12.34, 12.33, 'Misses: 12.34 ft spread (at most 12.33)'],
+])('the numbers of a spread of %s against %s bear the verdict out', (spread, maxSpread, text) => {
+  expect(describeVerdict(solved('gutterUniform', 'flow', { ...street, spread, maxSpread }), 3).text).toBe(
+    text,
+  );
+});
+
+test('no fix makes the pavement steeper than the pan', () => {
+  const inputs = { ...street, flow: 4, roadSlope: 0.005, gutterWidth: 2, gutterSlope: 0.05, maxSpread: 6 };
+  expect(describeFixes(solved('gutterComposite', 'spread', inputs), 3).map(({ key }) => key)).toEqual([
+    'roadSlope',
+  ]);
+});
+
 describe('a solved size leaves the room that is asked for', () => {
   test('a pipe is sized at the limit, and checked as the standard size', () => {
     const { outputs, checks } = solveUS('circularPipe', 'diameter', sewer);

@@ -1,4 +1,4 @@
-import { selectHasKeptEdits } from '../../src/store/calculator/selectors';
+import { selectHasKeptEdits, selectWhyNotKept } from '../../src/store/calculator/selectors';
 import { PAUSE_MS, selectHasUnsavedEdits } from '../../src/store/draftsSlice';
 import { deleteRecord } from '../../src/store/savedSlice';
 import { calculatorOf, halfFullPipe, launch, openCalculator, restart } from '../support/calculator';
@@ -120,6 +120,14 @@ describe('a record’s unsaved edits', () => {
     ]);
   });
 
+  test('when restored over newer ones, can be undone', async () => {
+    const pipe = (await withKeptEdits()).fill({ diameter: 4 }).act('editsRestored');
+    expect([...pipe.shown('diameter'), ...pipe.act('clearUndone').shown('diameter')]).toEqual([
+      '3.000 ft',
+      '4.000 ft',
+    ]);
+  });
+
   test('can be discarded', async () => {
     const pipe = (await withKeptEdits()).act('editsDiscarded');
     expect([isOffered(pipe), isMarked(await open(pipe))]).toEqual([false, false]);
@@ -128,6 +136,16 @@ describe('a record’s unsaved edits', () => {
   test('do not include Clear, or what is typed after it', async () => {
     const pipe = (await open()).fill({ diameter: 3 }).act('clearPressed').press('5');
     expect([isMarked(pipe), isMarked(await open(pipe))]).toEqual([false, false]);
+  });
+
+  test('leave what is typed after Clear to Home’s calculator, or say that it has no room', async () => {
+    const typedAfterClear = async () => (await open()).act('clearPressed').press('5 next');
+    expect((await reopened(await typedAfterClear())).shown('depth')).toEqual(['5.000 ft']);
+    const second = (await typedAfterClear()).fill({ depth: 7 });
+    expect([selectWhyNotKept(second.store.getState()), ...(await reopened(second)).shown('depth')]).toEqual([
+      'no-slot',
+      '5.000 ft',
+    ]);
   });
 
   test('go with Save as new, and later ones belong to the new record', async () => {

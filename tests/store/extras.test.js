@@ -42,6 +42,19 @@ describe('a detail', () => {
     ]);
   });
 
+  test('that takes the coefficient’s row undoes nothing else, and hides no red', () => {
+    const hinted = openCalculator('weirRect').press('4 next 9 next').act('detailOpened', 'crestHeight');
+    expect(hinted.act('hintTaken', 'head').press('calc').shown('head', 'flow')).toEqual([
+      '9 in',
+      '8.652 cfs',
+    ]);
+    const red = weir().fill({ coefficient: 0 }).act('detailOpened', 'crestHeight');
+    expect([red.status().text, red.press('calc').calculation().result]).toEqual([
+      'Type the crest height',
+      null,
+    ]);
+  });
+
   test('of the other crest is set aside, and so are the contractions', () => {
     const calculator = weir().choose({ contractions: 'two' }).act('detailOpened', 'crestHeight').press('2');
     expect(calculator.choose({ crest: 'broad' }).press('calc').shown('flow')).toEqual(['10.520 cfs']);

@@ -158,6 +158,8 @@ const mayChangeUnits = ([action, payload], wasSpelled) =>
 
 /** All that a restart must leave as it was. The focus is lost, unless a number was being typed. */
 function asLeft(calculator) {
+  // A stand-in that was opened and has no digit yet is only the focus.
+  if (calculator.status().text.startsWith('Type')) calculator.press('hide');
   const { solved, failure } = calculator.outcome();
   const isOpened = ({ key, text, isTyping }) =>
     text || isTyping || !fieldOf(calculator.calculation(), key).variable.group;

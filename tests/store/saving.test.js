@@ -87,6 +87,17 @@ describe('Home’s calculator drops its record', () => {
     expect(pipe.calculation().record).toBeNull();
   });
 
+  test('when another unknown is solved after a restart', async () => {
+    const pipe = halfFullPipe(await launch());
+    await pipe.solveFor('depth').press('5 calc').save('P-1');
+    expect(
+      home(await restart(pipe))
+        .solveFor('diameter')
+        .press('calc')
+        .calculation().record,
+    ).toBeNull();
+  });
+
   test('at the first edit after a restart', async () => {
     const pipe = halfFullPipe(await launch());
     await pipe.save('P-1');

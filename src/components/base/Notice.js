@@ -22,7 +22,7 @@ const useStyles = themedStyles((theme) => ({
 export function Notice({ headline, detail, isError, children, ...props }) {
   const styles = useStyles();
   const ink = isError ? 'invalid' : 'caution';
-  useAnnouncement(props.role === 'alert' && `${headline}. ${detail}`);
+  useAnnouncement(props.role === 'alert' && [headline, detail].filter(Boolean).join('. '));
   return (
     <View {...props} style={styles[ink]}>
       {headline ? (

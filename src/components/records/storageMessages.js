@@ -39,13 +39,16 @@ const DRAFTS_UNREAD = {
   detail: 'Saved calculations are not affected.',
 };
 
-export const DRAFTS_NOT_KEPT = {
-  headline: 'This work is not being stored',
-  detail: 'The device’s storage refused it. It holds until you close the app.',
+export const WORK_NOT_KEPT = {
+  storage: {
+    headline: 'This work is not being stored',
+    detail: 'The device’s storage refused it. It holds until you close the app.',
+  },
+  'no-slot': { detail: 'Save this to keep it: Home’s calculator holds other unsaved work.' },
 };
 
 export const DRAFT_FAULTS = {
   damaged: DRAFTS_UNREAD,
   'read-failed': DRAFTS_UNREAD,
-  'write-failed': DRAFTS_NOT_KEPT,
+  'write-failed': WORK_NOT_KEPT.storage,
 };

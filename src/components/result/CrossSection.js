@@ -5,7 +5,7 @@ import { drawingPaint } from '../../styles/drawing';
 import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { themedStyles } from '../base/themedStyles';
-import { Canvas } from './Canvas';
+import { Canvas, CanvasFrame } from './Canvas';
 import { useRise } from './useRise';
 
 const GRID_STEP = 11;
@@ -52,3 +52,13 @@ export const CrossSection = memo(function CrossSection({ drawing, risesFor }) {
     </View>
   );
 });
+
+/** Holds a drawing's place for the frame before it is ready. */
+export function DrawingSpace({ width, height }) {
+  return (
+    <View style={useStyles().sheet}>
+      <CanvasFrame width={width} height={height} />
+      <Text variant="small"> </Text>
+    </View>
+  );
+}

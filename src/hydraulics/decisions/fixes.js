@@ -73,6 +73,7 @@ function nearestValue(request, result, variable, unit) {
   });
   const change = (value) => Math.abs(Math.log(value / given));
   return found
+    .filter((value) => !(value > given && value > request.inputs[variable.fixedUpTo]))
     .sort((a, b) => change(a) - change(b))
     .slice(0, 1)
     .map((value) => ({ key, values: { [key]: value } }));

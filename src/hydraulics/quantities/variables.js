@@ -12,6 +12,7 @@
 //   readUpTo        the most, in SI, that is read a second time in the small unit, in place of that unit's own
 //   usual           [low, high] in SI. A number typed outside it may be a slip: see store/entry/hints.js.
 //   mistakenFor     what such a number may have meant, beside another unit: (number, values, unit) => [{ value, reason }]
+//   fixedUpTo       the input that a fix may not take it above, though it may be typed so
 //   whenZero        where to turn if it is 0
 //   hasMaterials    the picker can fill it
 //

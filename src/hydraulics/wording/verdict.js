@@ -7,18 +7,22 @@ import { formatBrief, formatNumber } from './numbers.js';
 import { amountOf, readSize, withUnit } from './readings.js';
 import { resultReader } from './results.js';
 
-const LIMIT_DIGITS = { significant: 4 };
+const LIMIT_DIGITS = 5;
 const MOST_DIGITS = 9;
 
 const leadOf = ({ lead, side }) => lead ?? `at ${side}`;
 
-const limitText = (number) => formatNumber(number, 0, LIMIT_DIGITS);
+const limitText = (number, digits = 0) =>
+  formatNumber(number, 0, { significant: Math.max(digits, LIMIT_DIGITS) });
 
-/** Three digits, or as many more as show that a miss is one. */
-function valueText(number, limit, passes, digits = 3) {
-  const text = formatBrief(number, digits);
-  const isClear = passes || Number(text) !== Number(limitText(limit)) || digits === MOST_DIGITS;
-  return isClear ? text : valueText(number, limit, passes, digits + 1);
+/** A value and its limit, to as many more `digits` as it takes for the two texts to bear the check out. */
+function textsFor(value, allowed, side, passes, digits) {
+  const texts = [formatBrief(value, digits), limitText(allowed, digits)];
+  const [shown, shownLimit] = texts.map(Number);
+  const looksToPass = side === 'most' ? shown <= shownLimit : shown >= shownLimit;
+  return looksToPass === passes || digits === MOST_DIGITS
+    ? texts
+    : textsFor(value, allowed, side, passes, digits + 1);
 }
 
 /** The limits that `inputs` set, in one line: "at least 18 in, at most 80 % full". */
@@ -45,15 +49,14 @@ export function describeChecks(calculation, decimals) {
     const [value, allowed] = (isFullFlow ? [check.value / check.limit, 1] : [check.value, check.limit]).map(
       (each) => fromSI(each, unit),
     );
+    const digits = isFullFlow && value >= 100 ? 4 : 3;
+    const [valueText, allowedText] = textsFor(value, allowed, limit.side, check.passes, digits);
     return {
       ...check,
       title: bounded.label,
-      amount: withUnit(
-        valueText(value, allowed, check.passes, isFullFlow && value >= 100 ? 4 : 3),
-        unit.label,
-      ),
+      amount: withUnit(valueText, unit.label),
       after: limit.after,
-      rule: `${leadOf(limit)} ${limitText(allowed)}`,
+      rule: `${leadOf(limit)} ${allowedText}`,
       unit: unit.label,
     };
   });

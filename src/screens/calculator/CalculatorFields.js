@@ -6,13 +6,14 @@ import { AnswerRow } from '../../components/entry/AnswerRow';
 import { Field } from '../../components/entry/Field';
 import { SelectorRows } from '../../components/entry/SelectorRows';
 import { KeptEdits } from '../../components/records/KeptEdits';
-import { DRAFTS_NOT_KEPT } from '../../components/records/storageMessages';
+import { WORK_NOT_KEPT } from '../../components/records/storageMessages';
 import {
   selectHasKeptEdits,
   selectPlan,
   selectResult,
   selectResultToReveal,
   selectRows,
+  selectWhyNotKept,
 } from '../../store/calculator/selectors';
 import { CalculatorExtras } from './CalculatorExtras';
 import { useCalculatorEvents } from './useCalculatorEvents';
@@ -20,13 +21,13 @@ import { useCalculatorEvents } from './useCalculatorEvents';
 function KeptWork() {
   const events = useCalculatorEvents();
   const hasKeptEdits = useSelector(selectHasKeptEdits);
-  const isNotKept = useSelector(({ drafts }) => ['write-failed', 'read-failed'].includes(drafts.fault));
+  const whyNotKept = useSelector(selectWhyNotKept);
   return (
     <>
       {hasKeptEdits ? (
         <KeptEdits onRestore={() => events.editsRestored()} onDiscard={() => events.editsDiscarded()} />
       ) : null}
-      {isNotKept ? <Notice role="alert" {...DRAFTS_NOT_KEPT} /> : null}
+      {whyNotKept ? <Notice role="alert" {...WORK_NOT_KEPT[whyNotKept]} /> : null}
     </>
   );
 }

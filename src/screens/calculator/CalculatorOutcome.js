@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { CrossSection } from '../../components/result/CrossSection';
+import { CrossSection, DrawingSpace } from '../../components/result/CrossSection';
 import { Notices } from '../../components/result/Notices';
 import { GRID_COLUMNS, OutputGrid } from '../../components/result/OutputGrid';
 import { SizeList } from '../../components/result/SizeList';
@@ -54,7 +54,11 @@ export const CalculatorOutcome = memo(function CalculatorOutcome() {
       ) : null}
       {/* The sizes take room, so the drawing then stands beside the outputs and stays in view. */}
       <Summary outputs={outputs.slice(0, GRID_COLUMNS)} about={solvedPipe} isSideBySide={Boolean(sizes)}>
-        <Drawing structure={structure} solved={settled} canvas={canvas} />
+        {solved && !settled ? (
+          <DrawingSpace {...canvas} />
+        ) : (
+          <Drawing structure={structure} solved={settled} canvas={canvas} />
+        )}
       </Summary>
       <OutputGrid outputs={outputs.slice(GRID_COLUMNS)} about={solvedPipe} />
       {settled ? (

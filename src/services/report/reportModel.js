@@ -22,7 +22,6 @@ import {
 } from '../../hydraulics';
 import { formatDate } from '../dates';
 import { isEdited } from '../records/record';
-import { fileNameFor } from './fileName';
 
 // Enough for a hand check to agree with the answer to its last digit.
 const INPUT_DIGITS = 6;
@@ -143,7 +142,6 @@ export function buildReport(calculation, decimals, time) {
 
   return {
     title,
-    fileName: fileNameFor(title, 'report'),
     facts: [
       `${fullNameOf(structure)}, ${answer.isFailure ? 'no solution' : 'solved'} for ${answer.title}`,
       `${formatDate(time)}  ·  ${UNIT_SYSTEM_NAMES[unitSystem]} units`,

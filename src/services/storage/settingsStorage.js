@@ -22,7 +22,6 @@ const settings = storedDocument('settings', {
     for (const [key] of spoiled) content[key] = DEFAULT_SETTINGS[key];
     return { content, isWhole: spoiled.length === 0 };
   },
-  isLocked: true,
 });
 
 export const readSettings = settings.read;

@@ -1,6 +1,7 @@
 // A desk is the calculation on screen and where the user is in it. Each function here gives a new one.
 import { planOf } from '../../hydraulics';
-import { entryIn, fieldOf, isFilled, isLimit, withEntry } from '../entry/entries';
+import { isEdited } from '../../services/records/record';
+import { entryIn, fieldOf, isFilled, isLimit, namesOf, notationFor, withEntry } from '../entry/entries';
 import { firstUnready } from '../entry/problems';
 import { finishedEntry } from '../entry/typedEntries';
 import { calculated, withoutName, withoutResult } from './calculation';
@@ -13,8 +14,8 @@ const AT_REST = {
   areLimitsOpen: false,
   // Straight after Next or a unit key: { typedKey, byUnitKey }, and `spelled` where a keyboard's letter made the move.
   justMoved: null,
-  // What to go back to if a stand-in that was opened in a row is left empty.
-  beforeStandIn: null,
+  // A stand-in that the focused row shows, empty. It takes the row only once a digit is typed.
+  openedStandIn: null,
   // What Undo brings back.
   beforeClear: null,
   // Whether the user has been away since it was saved, so that an edit starts the next job.
@@ -22,6 +23,15 @@ const AT_REST = {
 };
 
 export const typingKeyOf = ({ isTyping, focusKey }) => (isTyping ? focusKey : null);
+
+/** The calculation as the rows show it. */
+export function shownOn({ calculation, openedStandIn: standIn }) {
+  if (!standIn) return calculation;
+  return withEntry(calculation, standIn.standsFor, {
+    ...namesOf(notationFor(calculation, standIn)),
+    text: '',
+  });
+}
 
 /** What every edit does. `change` takes the calculation and gives the new one. */
 export function edit(desk, change) {
@@ -37,17 +47,12 @@ export function edit(desk, change) {
 
 export function finishTyping(desk) {
   if (!desk.isTyping) return desk;
-  const { calculation, focusKey, beforeStandIn } = desk;
+  const { calculation, focusKey } = desk;
   const entry = calculation.entries[focusKey];
-  const finished = { ...desk, isTyping: false, beforeStandIn: null };
-  if (!isFilled(entry) && beforeStandIn) {
-    const { unitSystem } = calculation;
-    return { ...finished, ...beforeStandIn, calculation: { ...beforeStandIn.calculation, unitSystem } };
-  }
   const kept = isFilled(entry)
     ? finishedEntry(calculation, fieldOf(calculation, focusKey), entry)
     : undefined;
-  return { ...finished, calculation: withEntry(calculation, focusKey, kept) };
+  return { ...desk, isTyping: false, calculation: withEntry(calculation, focusKey, kept) };
 }
 
 /** Leaves the focused field, for the one with `key` or for none. */
@@ -56,6 +61,7 @@ export function focus(desk, key = null) {
   return {
     ...left,
     focusKey: key,
+    openedStandIn: null,
     justMoved: null,
     isPadOpen: left.isPadOpen || key !== null,
     areLimitsOpen: left.areLimitsOpen || (key !== null && isLimit(fieldOf(left.calculation, key))),
@@ -113,5 +119,8 @@ export const unlessJustMoved = (desk, move) =>
 export function calculate(desk) {
   if (firstUnready(desk.calculation)) return desk;
   const left = closePad(desk);
-  return { ...left, calculation: calculated(left.calculation), areLimitsOpen: false };
+  const calculation = calculated(left.calculation);
+  // Solving for another unknown starts the next job, as an edit does.
+  const isNextJob = left.isRevisited && isEdited(calculation);
+  return { ...left, calculation: isNextJob ? withoutName(calculation) : calculation, areLimitsOpen: false };
 }

@@ -1,6 +1,6 @@
 // What each event does to the desk: (desk, payload) => desk.
 import { planOf, structureOf } from '../../hydraulics';
-import { fieldOf, isFilled, isLimit, suppliedEntry, withEntry } from '../entry/entries';
+import { fieldOf, isLimit, suppliedEntry, withEntry } from '../entry/entries';
 import { hintFor } from '../entry/hints';
 import { offeredEntry } from '../entry/memory';
 import { isMissing, problemsOf } from '../entry/problems';
@@ -18,7 +18,7 @@ import {
   nextStop,
   unlessJustMoved,
 } from './desk';
-import { openStandIn, paste, pressUnitKey, typeKey } from './typing';
+import { paste, pressUnitKey, typeKey } from './typing';
 
 const withParts = (desk, parts) => ({ ...desk, calculation: { ...desk.calculation, ...parts } });
 
@@ -69,19 +69,17 @@ export const DESK_EVENTS = {
   seriesChosen: (desk, choices) =>
     isChosen(desk, choices) ? desk : editAndCalculate(desk, withChoices(choices)),
 
-  unitsChosen(desk, unitSystem) {
-    if (unitSystem === desk.calculation.unitSystem) return desk;
-    // A row with no digits yet keeps the quantity that was opened in it.
-    const hasDigits = isFilled(desk.calculation.entries[desk.focusKey]);
-    return withParts({ ...(hasDigits ? finishTyping(desk) : desk), justMoved: null }, { unitSystem });
-  },
+  unitsChosen: (desk, unitSystem) =>
+    unitSystem === desk.calculation.unitSystem
+      ? desk
+      : withParts({ ...finishTyping(desk), justMoved: null }, { unitSystem }),
 
   fieldFocused: (desk, key) =>
     planOf(desk.calculation).inputFields.some((field) => field.key === key) ? focus(desk, key) : desk,
 
   detailOpened(desk, key) {
     const standIn = planOf(desk.calculation).standIns.find((candidate) => candidate.key === key);
-    return standIn ? openStandIn(desk, standIn) : focus(desk, key);
+    return standIn ? { ...focus(desk, standIn.standsFor), openedStandIn: standIn } : focus(desk, key);
   },
 
   limitsOpened: (desk) => focus(desk, planOf(desk.calculation).inputFields.find(isLimit).key),

@@ -17,8 +17,9 @@ import { checkedInputsOf, firstUnready, problemsToShow } from '../entry/problems
 import { unitKeysFor } from '../entry/unitKeys';
 import { selectDecimals } from '../settingsSlice';
 import { hasRowsInUse } from './calculation';
-import { isInView, typingKeyOf } from './desk';
+import { isInView, shownOn, typingKeyOf } from './desk';
 import { answerRow, inputRow } from './rows';
+import { isRecordOpen } from './slice';
 import { statusOf } from './status';
 import { numberTyped } from './typing';
 
@@ -35,6 +36,14 @@ export const selectHasEntries = (state) => hasEntries(selectCalculation(state));
 export const selectHasKeptEdits = (state) =>
   Boolean(state.calculator.keptEdits && selectCalculation(state).record);
 
+/** Why the work on screen would not outlive it, if so: 'storage', or 'no-slot' after Clear on a record. */
+export function selectWhyNotKept(state) {
+  if (['write-failed', 'read-failed'].includes(state.drafts.fault)) return 'storage';
+  const isUnplaced =
+    isRecordOpen(state.calculator) && !selectCalculation(state).record && selectCanClear(state);
+  return isUnplaced ? 'no-slot' : undefined;
+}
+
 /** While the pad is open, the focused field has the better claim to be in view. */
 export const selectResultToReveal = (state) => (selectIsPadOpen(state) ? null : selectResult(state));
 
@@ -42,27 +51,40 @@ const selectUnready = createSelector([selectCalculation], firstUnready);
 
 export const selectIsReady = (state) => !selectUnready(state);
 
-const selectView = createSelector([selectDesk, selectDecimals], (desk, decimals) => {
-  const { calculation, focusKey } = desk;
-  const { unitSystem, units, result } = calculation;
-  const typingKey = typingKeyOf(desk);
-  // Calc freezes the defaults that it used.
-  const used = result?.inputs ?? checkedInputsOf(calculation).values;
-  const reader = createReader({ unitSystem, units, decimals, values: used });
-  return { reader, decimals, used, problems: problemsToShow(calculation, typingKey), focusKey, typingKey };
-});
+const selectShown = createSelector([selectDesk], shownOn);
 
-export const selectRows = createSelector([selectDesk, selectView], (desk, view) =>
-  planOf(desk.calculation)
+const selectView = createSelector(
+  [selectDesk, selectShown, selectDecimals],
+  (desk, calculation, decimals) => {
+    const { focusKey, openedStandIn } = desk;
+    const { unitSystem, units, result } = calculation;
+    const typingKey = typingKeyOf(desk);
+    // Calc freezes the defaults that it used.
+    const used = result?.inputs ?? checkedInputsOf(calculation).values;
+    const reader = createReader({ unitSystem, units, decimals, values: used });
+    return {
+      reader,
+      decimals,
+      used,
+      problems: problemsToShow(calculation, typingKey),
+      focusKey,
+      typingKey,
+      openedStandIn,
+    };
+  },
+);
+
+export const selectRows = createSelector([selectDesk, selectShown, selectView], (desk, calculation, view) =>
+  planOf(calculation)
     .fields.filter((field) => isInView(desk, field))
-    .map((field) => (field.role === 'result' ? answerRow : inputRow)(desk.calculation, field, view)),
+    .map((field) => (field.role === 'result' ? answerRow : inputRow)(calculation, field, view)),
 );
 
 export const selectStatus = createSelector([selectCalculation, selectView, selectUnready], statusOf);
 
 /** The keys that depend on the focused field: { unitKeys, isSigned, takesDigits, takesBackspace }. */
-export const selectPad = createSelector([selectDesk], (desk) => {
-  const { calculation, focusKey, justMoved } = desk;
+export const selectPad = createSelector([selectDesk, selectShown], (desk, calculation) => {
+  const { focusKey, justMoved } = desk;
   if (!focusKey)
     return {
       unitKeys: [],
@@ -114,20 +136,23 @@ export const selectOutcome = createSelector([selectCalculated, selectDecimals], 
  * The line under the rows: the `details` that could be added, the `limits` in words where the structure has any, and
  * the label of the way to `resize` a pipe that was sized for a depth.
  */
-export const selectExtras = createSelector([selectDesk, selectView], (desk, { reader }) => {
-  const { calculation, areLimitsOpen } = desk;
-  const { structure, inputFields } = planOf(calculation);
-  const inputs = inputsOf(calculation);
-  const isWaiting = (field, quantity) =>
-    quantity.group === 'detail' &&
-    !(isInView(desk, field) && notationOf(calculation, field).quantity === quantity);
-  const resize = inputs.maxDepthRatio < 1 ? 'Size at the limit' : 'Size it flowing full';
-  return {
-    details: inputFields.flatMap((field) =>
-      field.quantities.filter((quantity) => isWaiting(field, quantity)),
-    ),
-    limits: inputFields.some(isLimit) ? describeLimits(structure, inputs, reader) : undefined,
-    areLimitsOpen,
-    resize: isSizedForDepth(calculation) ? resize : undefined,
-  };
-});
+export const selectExtras = createSelector(
+  [selectDesk, selectShown, selectView],
+  (desk, calculation, { reader }) => {
+    const { areLimitsOpen } = desk;
+    const { structure, inputFields } = planOf(calculation);
+    const inputs = inputsOf(calculation);
+    const isWaiting = (field, quantity) =>
+      quantity.group === 'detail' &&
+      !(isInView(desk, field) && notationOf(calculation, field).quantity === quantity);
+    const resize = inputs.maxDepthRatio < 1 ? 'Size at the limit' : 'Size it flowing full';
+    return {
+      details: inputFields.flatMap((field) =>
+        field.quantities.filter((quantity) => isWaiting(field, quantity)),
+      ),
+      limits: inputFields.some(isLimit) ? describeLimits(structure, inputs, reader) : undefined,
+      areLimitsOpen,
+      resize: isSizedForDepth(calculation) ? resize : undefined,
+    };
+  },
+);

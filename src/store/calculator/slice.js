@@ -3,9 +3,10 @@ import { createAsyncThunk, createSlice, isFulfilled, original } from '@reduxjs/t
 import { newCalculation } from '../../services/records/calculation';
 import { calculationFrom, isEdited, isStillSaved, linkTo } from '../../services/records/record';
 import { readDrafts } from '../../services/storage/draftStorage';
+import { hasEntries } from '../entry/entries';
 import { deleteRecord, loadSaved, recoverSaved, saveCalculation } from '../savedSlice';
 import { hasRowsInUse, withoutName } from './calculation';
-import { deskFor, typingKeyOf } from './desk';
+import { deskFor, finishTyping, typingKeyOf } from './desk';
 import { DESK_EVENTS } from './deskEvents';
 
 /** A reopened record has a slot of its own, so it never replaces what was typed for its structure. */
@@ -22,7 +23,7 @@ const initialState = {
   keptEdits: undefined,
 };
 
-const isRecordOpen = ({ slot, desk }) => slot !== desk.calculation.structureType;
+export const isRecordOpen = ({ slot, desk }) => slot !== desk.calculation.structureType;
 
 function withDraft(state, slot, draft) {
   const kept = state.drafts[slot];
@@ -30,10 +31,20 @@ function withDraft(state, slot, draft) {
   return isSame ? state : { ...state, drafts: { ...state.drafts, [slot]: draft } };
 }
 
+/** What is typed after Clear on a record is no edit to it. Home's calculator takes it, unless that would lose its own. */
+function handedHome(state, calculation) {
+  const { structureType: slot, record } = calculation;
+  const home = state.drafts[slot]?.calculation;
+  const isFree = !home || !hasEntries(home) || (home.record && !isEdited(home));
+  const isNewWork = state.slot !== slot && !record && hasRowsInUse(calculation);
+  return isNewWork && isFree ? { ...state, slot, keptEdits: undefined } : state;
+}
+
 /** Every change to the desk comes through here, so that its draft follows. */
-function withDesk(state, desk) {
-  const changed = { ...state, desk };
+function withDesk(before, desk) {
   const { calculation } = desk;
+  const state = handedHome(before, calculation);
+  const changed = { ...state, desk };
   const isKept = !isRecordOpen(changed) || isEdited(calculation);
   return withDraft(
     changed,
@@ -68,11 +79,11 @@ const EVENTS = {
 
   editsRestored(state) {
     const { calculation, typingKey } = state.keptEdits;
-    const { record } = state.desk.calculation;
-    return withDesk(
-      { ...state, keptEdits: undefined },
-      deskFor({ calculation: { ...calculation, record }, typingKey }),
-    );
+    const replaced = finishTyping(state.desk).calculation;
+    const desk = deskFor({ calculation: { ...calculation, record: replaced.record }, typingKey });
+    // Edits made since it was opened are one Undo away.
+    const beforeClear = isEdited(replaced) ? { calculation: replaced } : null;
+    return withDesk({ ...state, keptEdits: undefined }, { ...desk, beforeClear });
   },
 
   editsDiscarded: (state) => withDesk({ ...state, keptEdits: undefined }, state.desk),

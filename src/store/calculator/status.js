@@ -27,6 +27,7 @@ function whyCalcIsOff(calculation, { reader, problems }, unready) {
 
 /** Neither a preview nor a result may look sure while a hint stands, whose row may be out of view. */
 export function statusOf(calculation, view, unready) {
+  if (view.openedStandIn) return { tone: 'soft', text: `Type ${nameOf(view.openedStandIn)}` };
   let status = { text: '' };
   if (unready) status = whyCalcIsOff(calculation, view, unready);
   else if (!calculation.result) status = preview(calculation, view);

@@ -7,8 +7,6 @@ import {
   inputsOf,
   isFilled,
   namedEntry,
-  namesOf,
-  notationFor,
   notationOf,
   withEntry,
 } from '../entry/entries';
@@ -17,20 +15,21 @@ import { spellingsOf } from '../entry/printedNumbers';
 import { problemsOf } from '../entry/problems';
 import { digitsOf, readingOf, typedEntry } from '../entry/typedEntries';
 import { unitKeysFor } from '../entry/unitKeys';
-import { advance, edit, focus } from './desk';
+import { advance, edit, focus, shownOn } from './desk';
 
 const focusedField = ({ calculation, focusKey }) => fieldOf(calculation, focusKey);
 
-const focusedEntry = (desk) => (desk.focusKey ? entryIn(desk.calculation, focusedField(desk)) : undefined);
+const focusedEntry = (desk) => (desk.focusKey ? entryIn(shownOn(desk), focusedField(desk)) : undefined);
 
 const typedText = (desk) => (desk.isTyping ? focusedEntry(desk).text : '');
 
 const enter = (desk, entry, isTyping) => ({
   ...edit(desk, (calculation) => withEntry(calculation, desk.focusKey, entry)),
   isTyping,
+  openedStandIn: null,
 });
 
-const enterText = (desk, text) => enter(desk, typedEntry(desk.calculation, focusedField(desk), text), true);
+const enterText = (desk, text) => enter(desk, typedEntry(shownOn(desk), focusedField(desk), text), true);
 
 /** The number just typed, if a unit key could name it. */
 export function numberTyped(desk) {
@@ -44,21 +43,10 @@ export function pressUnitKey(desk, isWanted) {
   const field = focusedField(desk);
   const { notation, isFull } = unitKeysFor(desk.calculation, field).find(isWanted) ?? {};
   if (isFull)
-    return advance(
-      { ...enter(desk, fullEntry(desk.calculation, field, notation), false), beforeStandIn: null },
-      { byUnitKey: true },
-    );
+    return advance(enter(desk, fullEntry(desk.calculation, field, notation), false), { byUnitKey: true });
   const typed = numberTyped(desk);
   if (!notation || notation.isTaken || !typed) return undefined;
   return advance(enter(desk, namedEntry(notation, digitsOf(typed), typed.number), true), { byUnitKey: true });
-}
-
-/** Puts a stand-in in its variable's row, ready for digits. Left empty, it changes nothing. */
-export function openStandIn(desk, standIn) {
-  const at = focus(desk, standIn.standsFor);
-  const { calculation, isRevisited } = at;
-  const opened = enter(at, { ...namesOf(notationFor(calculation, standIn)), text: '' }, true);
-  return { ...opened, beforeStandIn: { calculation, isRevisited } };
 }
 
 /** What backspace works on in a field that was filled earlier: the digits typed, or else those that it shows. */

@@ -20,7 +20,7 @@ const roadVariables = [
     'Cross slope',
     'Sx',
     'The pavement’s fall toward the curb divided by its width. 2% is 0.02.',
-    { usual: [0.003, 0.13] },
+    { usual: [0.003, 0.13], fixedUpTo: 'gutterSlope' },
   ),
   slope('roadSlope', 'Road slope', 'SL', 'The grade along the road, in the direction of flow. 1% is 0.01.', {
     usual: [0.002, 0.16],

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { PAPER } from '../../../styles/themes';
+import { fileNameFor } from '../fileName';
 import { reportHtml } from './reportHtml';
 
 const ANDROID_11 = 30;
@@ -18,7 +19,7 @@ const cacheFolder = () =>
 export async function renderPdf(report) {
   const { filePath } = await generatePDF({
     html: reportHtml(report),
-    fileName: report.fileName,
+    fileName: fileNameFor(report.title, 'report'),
     directory: cacheFolder(),
     paddingTop: PAGE_MARGIN,
     paddingBottom: PAGE_MARGIN,

@@ -1,4 +1,4 @@
-// The font reader and the typesetter are large, so each loads only when asked for.
+// The font reader, the typesetter and the table of letters for file names are large, so each loads only when asked for.
 const fitToFont = async (report) => (await import('./fitToFont.web')).fitToFont(report);
 
 /** The distinct characters of the report that its PDF will show as �. */
@@ -6,9 +6,12 @@ export const unprintableIn = async (report) => (await fitToFont(report)).unprint
 
 /** Gives the report as a File, which stands for the phones' path. */
 export async function renderPdf(report) {
-  const [{ typesetReport }, { printable }] = await Promise.all([
+  const [{ typesetReport }, { fileNameFor }, { printable }] = await Promise.all([
     import('./typesetReport.web'),
+    import('../fileName'),
     fitToFont(report),
   ]);
-  return new File([await typesetReport(printable)], `${report.fileName}.pdf`, { type: 'application/pdf' });
+  return new File([await typesetReport(printable)], `${fileNameFor(report.title, 'report')}.pdf`, {
+    type: 'application/pdf',
+  });
 }
