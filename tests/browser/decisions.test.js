@@ -92,20 +92,23 @@ userTest(
     await user.tap('field-flow');
     assert.equal(1 + (await user.press('3 next 1 calc')), 5);
     assert.equal(await user.value('standardDiameter'), '18');
-    assert.match(await user.find('verdict').getAttribute('aria-label'), /^18 in \(at least 18\).*, meets$/);
+    assert.match(
+      await user.find('verdict').getAttribute('aria-label'),
+      /^18 in diameter \(at least 18\).*, meets$/,
+    );
     await assertInView(user, 'field-flow', 'field-n', 'verdict', 'size-18');
 
     await user.tap('size-15');
     assert.match(
       await user.find('verdict').getAttribute('aria-label'),
-      /^Misses: 15 in \(at least 18\).*, misses$/,
+      /^Misses: 15 in diameter \(at least 18\).*, misses$/,
     );
     await saveAs(user, 'P-2');
     await user.tap('fix-diameter');
     assert.match(await user.text('verdict'), /^✓/);
     await user.back();
     await user.tap('open-saved');
-    assert.match(await user.text('saved-row'), /Misses: 15 in \(at least 18\).* 20\d\d, \d\d:\d\d/);
+    assert.match(await user.text('saved-row'), /Misses: 15 in diameter \(at least 18\).* 20\d\d, \d\d:\d\d/);
     const [download] = await Promise.all([user.page.waitForEvent('download'), user.tap('saved-share')]);
     assert.match(readFileSync(await download.path(), 'utf8'), /^\ufeffName,Notes,Saved,.*\nP-2,/);
   },

@@ -85,6 +85,15 @@ test.each([
   );
 });
 
+test('a drowned weir says what the tailwater multiplies its flow by', () => {
+  const factorOf = (choices) =>
+    solveUS('weirRect', 'flow', { length: 4, head: 1, tailwater: 0.9 }, choices).outputs.drownedFactor;
+  expect([factorOf({}), factorOf(BROAD)]).toEqual([
+    expect.closeTo((1 - 0.9 ** 1.5) ** 0.385, 12),
+    near('0.920'),
+  ]);
+});
+
 test('a closed form that does not give the flow again is not solved', () => {
   const plan = planOf({ structureType: 'weirRect', solveFor: 'head' });
   const outgrown = { ...plan, structure: { ...plan.structure, unknowns: { head: () => ({ power: 1.5 }) } } };

@@ -97,7 +97,7 @@ test.each([
     { height: 2 },
     ['Bank h', '2.000 ft', 'Width b = 4.000 ft', 'zL = 4H:1V', 'zR = 3H:1V'],
   ],
-  ['gutterUniform', {}, { crown: 6 }, ['Top width T = 6.000 ft', 'Crown Tc = 6.000 ft', 'Sx = 0.020 ft/ft']],
+  ['gutterUniform', {}, { crown: 6 }, ['Top width = 6.000 ft', 'Crown Tc = 6.000 ft', 'Sx = 0.020 ft/ft']],
   [
     'weirRect',
     { crest: 'broad' },

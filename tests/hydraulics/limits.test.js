@@ -56,7 +56,7 @@ test.each([
     'depth',
     { ...lateral, minDiameter: 1 },
     'misses',
-    'Misses: 0.667 ft (at least 1)',
+    'Misses: 0.667 ft diameter (at least 1)',
     ['Use 12 in'],
   ],
   [
@@ -117,6 +117,12 @@ test.each([
   expect(describeVerdict(solved('gutterUniform', 'flow', { ...street, spread, maxSpread }), 3).text).toBe(
     text,
   );
+});
+
+test('a tick on a pipe that is no standard size says so', () => {
+  expect(
+    describeVerdict(solved('circularPipe', 'diameter', { ...storm, flow: 9000, minDiameter: 1.5 }), 3).text,
+  ).toMatch(/^The solved pipe \(no standard size\): /);
 });
 
 test('no fix makes the pavement steeper than the pan', () => {

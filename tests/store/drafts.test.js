@@ -120,6 +120,16 @@ describe('a record’s unsaved edits', () => {
     ]);
   });
 
+  test('outlast a stray key and a restart, but not new edits that were calculated', async () => {
+    const afterKey = await open((await withKeptEdits()).fill({ depth: 7 }));
+    expect(afterKey.store.getState().calculator.keptEdits.calculation.entries.diameter.text).toBe('3');
+    const afterCalc = afterKey.fill({ depth: '.5 calc' });
+    expect([
+      isOffered(afterCalc),
+      ...(await open(afterCalc)).act('editsRestored').shown('depth', 'diameter'),
+    ]).toEqual([false, '0.500 ft', '2.000 ft']);
+  });
+
   test('when restored over newer ones, can be undone', async () => {
     const pipe = (await withKeptEdits()).fill({ diameter: 4 }).act('editsRestored');
     expect([...pipe.shown('diameter'), ...pipe.act('clearUndone').shown('diameter')]).toEqual([

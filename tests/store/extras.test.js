@@ -82,7 +82,7 @@ describe('limits', () => {
     expect(keysOf(pipe)).toHaveLength(10);
     expect(keysOf(pipe.press('calc'))).toHaveLength(5);
     expect(pipe.extras().limits).toBe(
-      'at least 18 in, at most 80 % full, at least 3 ft/s full, at most 15 ft/s',
+      'at least 18 in diameter, at most 80 % full, at least 3 ft/s full, at most 15 ft/s',
     );
     expect(pipe.at('n').press('next').focusedKey()).toBeNull();
   });
@@ -92,7 +92,7 @@ describe('limits', () => {
     const store = await restart(pipe);
     expect(openCalculator('ellipticalPipe', undefined, store).extras().limits).toBe('');
     const later = openCalculator('circularPipe', undefined, store).press('1 next 2 unit .013 calc');
-    expect(verdictOf(later)).toMatch(/^18 in \(at least 18\), /);
+    expect(verdictOf(later)).toMatch(/^18 in diameter \(at least 18\), /);
   });
 
   test('can be removed, and that undone', () => {

@@ -189,3 +189,9 @@ test('Tab runs off either end of the fields, even with some empty', () => {
   expect([weir.press('tab').focusedKey(), weir.press('tab').focusedKey()]).toEqual(['head', null]);
   expect(weir.at('length').press('backTab').focusedKey()).toBeNull();
 });
+
+test('a unit of the other system is refused, and says so', () => {
+  expect(halfFullPipe().at('diameter').type('450mm').press('next').row('diameter').message).toMatch(
+    /^That unit is SI/,
+  );
+});

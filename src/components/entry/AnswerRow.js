@@ -64,8 +64,8 @@ export const AnswerRow = memo(function AnswerRow({
           </Amount>
           {second || was ? (
             <Text variant="unit" ink="soft" style={styles.second}>
+              {was && second ? `${second}, ` : second}
               {was ? <Was name={name} was={was} /> : null}
-              {was && second ? ` · ${second}` : second}
             </Text>
           ) : null}
         </View>

@@ -5,6 +5,9 @@ import { ruled, themedStyles } from '../base/themedStyles';
 import { View } from '../device/primitives';
 import { Touchable } from '../touch/Touchable';
 
+// Past this many characters, a verdict squeezed beside two buttons is taller than one above them.
+const LONG_VERDICT = 80;
+
 const useStyles = themedStyles((theme) => ({
   line: {
     flexDirection: 'row',
@@ -16,6 +19,7 @@ const useStyles = themedStyles((theme) => ({
   },
   way: { justifyContent: 'center', paddingHorizontal: space.s, maxWidth: '100%' },
   statement: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  long: { flexBasis: 250 },
   verdict: { paddingVertical: space.xs, paddingLeft: space.s },
   meets: { backgroundColor: theme.raised },
   misses: { backgroundColor: theme.roles.invalid.fill, ...barOf(theme.roles.invalid) },
@@ -34,7 +38,7 @@ const OUTCOMES = {
   unchecked: { mark: '', ink: 'caution', spoken: 'not known whether it misses' },
 };
 
-function Verdict({ outcome, text }) {
+function Verdict({ outcome, text, shortfall = text }) {
   const styles = useStyles();
   const { mark, ink, spoken } = OUTCOMES[outcome];
   return (
@@ -43,10 +47,11 @@ function Verdict({ outcome, text }) {
       role="group"
       accessible
       aria-label={`${text}, ${spoken}`}
-      style={[styles.statement, styles.verdict]}
+      style={[styles.statement, styles.verdict, text.length > LONG_VERDICT && styles.long]}
     >
       <Text variant="control" ink={ink}>
-        {mark + text}
+        {mark + shortfall}
+        {shortfall === text ? null : <Text variant="unit">{text.slice(shortfall.length)}</Text>}
       </Text>
     </View>
   );

@@ -18,7 +18,8 @@ const useStyles = themedStyles((theme) => ({
     paddingRight: space.xs,
   },
   stackedCell: { paddingVertical: 1 },
-  about: { width: '100%' },
+  about: { width: '100%', paddingTop: space.xs },
+  aboutColumn: { paddingTop: space.xs },
 }));
 
 const Cell = memo(function Cell({ name, label, text, unit, style }) {
@@ -54,10 +55,11 @@ export function OutputGrid({ outputs, about }) {
 }
 
 export function OutputColumn({ outputs, about }) {
+  const styles = useStyles();
   return (
     <View>
-      {aboutLine(about)}
-      {cellsOf(outputs, useStyles().stackedCell)}
+      {aboutLine(about, styles.aboutColumn)}
+      {cellsOf(outputs, styles.stackedCell)}
     </View>
   );
 }

@@ -20,7 +20,8 @@ function upright(side, [from, to], toCanvas, surround, { title, value }) {
   const outward = side === 'left' ? -1 : 1;
   const x = surround[side] + outward * GAP;
   const ends = [from, to].map((height) => [x, toCanvas([0, height])[1]]);
-  const middle = (ends[0][1] + ends[1][1]) / 2;
+  // The label of a shallow depth must not hang below the section.
+  const middle = Math.min((ends[0][1] + ends[1][1]) / 2, surround.bottom - LINE_HEIGHT / 2 - 2);
   const texts = value ? [title, value] : [title];
   return {
     ends,
@@ -37,7 +38,7 @@ function upright(side, [from, to], toCanvas, surround, { title, value }) {
 function level(side, [from, to], toCanvas, surround, name) {
   const y = surround[side] + (side === 'top' ? -GAP : GAP);
   const ends = [from, to].map((distance) => [toCanvas([distance, 0])[0], y]);
-  const reach = side === 'top' ? toCanvas([0, 0])[1] : surround.middle;
+  const reach = side === 'top' ? surround.water : surround.middle;
   return {
     ends,
     guides: ends.map((end) => [end, [end[0], reach]]),

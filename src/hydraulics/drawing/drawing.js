@@ -54,7 +54,7 @@ function captionOf({ isNominal }, { remark, namedInCaption }, exaggeration, name
   const named = namedInCaption && name(namedInCaption);
   const stretch = exaggeration > 1 && `Vertical scale exaggerated ×${exaggeration}`;
   const scale = [isNominal && 'Nominal shape', remark, stretch].filter(Boolean).join('. ') || 'To scale';
-  return named ? `${named.title} = ${named.value}. ${scale}` : scale;
+  return named ? `${scale}, ${isNominal ? 'with' : 'not showing'} ${named.symbol} = ${named.value}` : scale;
 }
 
 function completed(outline) {
@@ -85,7 +85,11 @@ function draw(structure, values, canvas, reader) {
   );
   const { toCanvas, box, exaggeration } = fitToCanvas(outline, canvas, margins);
   const edge = outline.wall.map(toCanvas);
-  const surround = { ...grown(box, border), middle: toCanvas([0, outline.height / 2])[1] };
+  const surround = {
+    ...grown(box, border),
+    middle: toCanvas([0, outline.height / 2])[1],
+    water: toCanvas([0, outline.depth])[1],
+  };
   const hasPool = poolLevel !== undefined;
 
   const outside = corners(surround, surround.top);

@@ -74,6 +74,13 @@ const OUTPUTS = [
     'The flow over the pavement, between the pan and the edge of the water or the crown.',
     'Beyond the pan',
   ),
+  output(
+    'drownedFactor',
+    'Tailwater factor',
+    '',
+    'dimensionless',
+    'Given a tailwater: this flow over the free flow at the same head.',
+  ),
   output('area', 'Flow area', 'A', 'area', 'The area of the water’s cross-section.'),
   output('topWidth', 'Top width', 'T', 'length', 'The width across the top of the water.'),
   output('shear', 'Mean shear', 'τ', 'stress', 'The mean drag of the water on the wetted boundary, γ·R·S.'),

@@ -81,7 +81,7 @@ export const CLOSED_LIMITS = [
 ];
 
 export const SIZED_PIPE_LIMITS = [
-  least('diameter', '', minDiameter, CAPACITY),
+  least('diameter', 'diameter', minDiameter, CAPACITY),
   ...CLOSED_LIMITS,
   // The percent full that was typed to size the pipe, which goes on judging it. It has no row of its own.
   most('depthRatio', 'full', sizedDepthRatio, { ...CAPACITY, group: 'implied', lead: 'sized for' }),

@@ -10,6 +10,7 @@ export function rangeText(quantity, reader) {
   if (min < 0) return 'positive, 0 or negative';
   if (isMaxRemote) return includesMin ? '0 or more' : 'more than 0';
   const most = reader.limit(quantity, max, 'most');
+  if (reader.unitOf(quantity).isReciprocal) return `${most} or flatter`;
   return includesMin
     ? `from ${reader.limit(quantity, min, 'least')} to ${most}`
     : `more than 0 and at most ${most}`;

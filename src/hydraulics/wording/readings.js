@@ -74,7 +74,7 @@ export function createReader({ unitSystem, decimals, values = {}, units = {}, si
     return {
       text: isBase
         ? textIn(unit, quantity, value, typed && countDigits(typed))
-        : (typed ?? formatUnpadded(fromSI(value, unit), decimals)),
+        : (typed ?? formatUnpadded(fromSI(value, unit), quantity.dimension === 'share' ? 1 : decimals)),
       unit: unit.label,
       second: isWorthRestating ? inSmallUnit(quantity, value, RESTATED_ENTRY_DIGITS) : '',
     };

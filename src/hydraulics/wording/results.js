@@ -9,7 +9,7 @@ const CRITICAL_BAND = 5e-4;
 const NEAR_CRITICAL_BAND = 0.1;
 
 // A variable that was stood in for is read next after these.
-const LEADING_OUTPUTS = ['velocity', 'froude', 'freeboard', 'depthWithFreeboard'];
+const LEADING_OUTPUTS = ['velocity', 'froude', 'freeboard', 'depthWithFreeboard', 'drownedFactor'];
 
 export const resultReader = ({ unitSystem, units, result }, decimals, significant) =>
   createReader({ unitSystem, units, decimals, significant, values: solvedValues(result) });

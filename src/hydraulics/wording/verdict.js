@@ -81,6 +81,15 @@ export function describeUnchecked(calculation, decimals) {
   return `Needs a ${height.label.toLowerCase().split(' ')[0]} of ${amount}`;
 }
 
+/** After sizing, the pipe that the checks are of. */
+function pipeJudged(calculation, decimals) {
+  if (!planOf(calculation).isSizing) return undefined;
+  const { standardDiameter: diameter } = calculation.result.outputs;
+  return diameter
+    ? amountOf(readSize({ diameter }, resultReader(calculation, decimals)))
+    : 'The solved pipe (no standard size)';
+}
+
 /**
  * { outcome, text, shortfall }, where the outcome is 'meets', 'misses' or 'unchecked', and the shortfall is the part of
  * the text that is not met. With no limit given and nothing missed there is no verdict,
@@ -95,11 +104,11 @@ export function describeVerdict(calculation, decimals = 3) {
   );
   const unchecked = describeUnchecked(calculation, decimals);
 
-  const { standardDiameter: diameter } = calculation.result.outputs;
-  const pipe = diameter && amountOf(readSize({ diameter }, resultReader(calculation, decimals)));
+  const pipe = pipeJudged(calculation, decimals);
   if (!overfull && !missed && !unchecked) {
-    const subject = pipe && !met.startsWith(`${pipe} `) ? `${pipe}: ` : '';
-    return met ? { outcome: 'meets', text: subject + met } : undefined;
+    // A least diameter's check comes first, and names the standard size itself.
+    const isNamed = given[0]?.key === 'minDiameter' && 'standardDiameter' in calculation.result.outputs;
+    return met ? { outcome: 'meets', text: pipe && !isNamed ? `${pipe}: ${met}` : met } : undefined;
   }
 
   const shortfall = [

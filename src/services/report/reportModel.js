@@ -40,7 +40,11 @@ function inputRows(calculation, decimals, isWanted = ({ bounds }) => !bounds) {
       const { key } = quantity;
       const reading = reader.read(quantity, result.inputs[key]);
       const entry = Object.values(entries).find((candidate) => candidate.quantity === key);
-      if (!entry) return row({ ...reading, title: `${reading.title} (default)` });
+      if (!entry)
+        return row({
+          ...reading,
+          title: `${reading.title} (${quantity.defaultInWords?.(result.inputs) ?? 'default'})`,
+        });
       const shown = reader.readEntry(quantity, entry);
       if (shown.unit !== reading.unit) return row({ ...reading, second: withUnit(shown.text, shown.unit) });
       return row({ ...reading, ...shown, second: entry.material ?? (shown.second || reading.second) });
@@ -80,9 +84,10 @@ function solvedParts(calculation, decimals) {
     answer: {
       ...row(answer),
       second: [answer.second, ...remarks].filter(Boolean).join('  ·  '),
+      // The Checks table has the rest.
       verdict: verdict && {
-        ...verdict,
-        text: verdict.outcome === 'meets' ? `Meets the limits. ${verdict.text}` : verdict.text,
+        outcome: verdict.outcome,
+        text: verdict.shortfall ?? `Meets the limits. ${verdict.text}`,
       },
     },
     tables: [

@@ -34,7 +34,7 @@ function verdictOf(calculation) {
 }
 
 function cellsOf(record, unitSystem) {
-  const calculation = { ...calculationFrom(record), unitSystem, units: {} };
+  const calculation = { ...calculationFrom(record), unitSystem };
   const plan = planOf(calculation);
   const { structure, unknown, isSizing } = plan;
   const { inputs, outputs } = storedResultOf(calculation);

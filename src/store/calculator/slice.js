@@ -43,14 +43,14 @@ function handedHome(state, calculation) {
 /** Every change to the desk comes through here, so that its draft follows. */
 function withDesk(before, desk) {
   const { calculation } = desk;
-  const state = handedHome(before, calculation);
-  const changed = { ...state, desk };
-  const isKept = !isRecordOpen(changed) || isEdited(calculation);
-  return withDraft(
-    changed,
-    state.slot,
-    isKept ? { calculation, typingKey: typingKeyOf(desk) } : state.keptEdits,
-  );
+  const state = { ...handedHome(before, calculation), desk };
+  const draft = { calculation, typingKey: typingKeyOf(desk) };
+  if (!isRecordOpen(state)) return withDraft(state, state.slot, draft);
+  // A stray key must not cost the edits that are on offer. New ones replace them once they are calculated.
+  const replacesKept = isEdited(calculation) && (!state.keptEdits || calculation.result);
+  return replacesKept
+    ? withDraft({ ...state, keptEdits: undefined }, state.slot, draft)
+    : withDraft(state, state.slot, state.keptEdits);
 }
 
 /** Home's calculator must not show or report a name whose record now holds other numbers. */

@@ -8,6 +8,8 @@ const SAME = 1e-7;
 export function memoryOf(calculation) {
   const { variables, standIns } = planOf(calculation).structure;
   const values = solvedValues(calculation.result);
+  // A percent full that was judging the pipe is still what its row holds.
+  if (values.sizedDepthRatio) values.depthRatio = values.sizedDepthRatio;
   const remembered = [...variables, ...standIns].filter(({ key }) => key in values);
   return {
     solveFor: calculation.solveFor,

@@ -1,6 +1,6 @@
 // What is wrong with a field, and when to say so.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { checkInputs, planOf, problemText, toSI } from '../../hydraulics';
+import { checkInputs, planOf, problemText, toSI, UNIT_SYSTEMS } from '../../hydraulics';
 import { entryIn, fieldOf, inputsOf, isFilled, namesOf, notationOf, quantityIn, withEntry } from './entries';
 import { isAmbiguous, isPlain, plainNumberIn, spansWithinReach } from './numberText';
 import { couldBecomeReadable } from './printedNumbers';
@@ -86,6 +86,9 @@ export function problemMessage(calculation, field, problem, reader) {
   }
   const [a, b] = readingOf(calculation, field, text).eitherWay ?? [];
   if (a) return `This could mean ${a}H:${b}V or ${a}V:${b}H. Type the one you mean.`;
+  const other = UNIT_SYSTEMS.find((system) => system !== calculation.unitSystem);
+  if (readingOf({ ...calculation, unitSystem: other }, field, text).named)
+    return `That unit is ${other}. Switch to ${other} at the top, then type it again.`;
   return isAmbiguous(text)
     ? `This could mean ${text.replace(',', '').trim()} or ${text.replace(',', '.').trim()}. Type the one you mean.`
     : 'This is not a number that the row can read. Use digits, with one of its units if you like.';

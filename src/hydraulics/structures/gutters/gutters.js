@@ -50,6 +50,8 @@ const gutterOutputs = (...more) =>
       shortLabel: 'Depth at curb',
       help: 'The depth of water against the curb.',
     },
+    // Past the crown it is not the spread, whose symbol is T.
+    topWidth: { symbol: '', help: 'The width across the top of the water, as far as any crown.' },
     wettedPerimeter: {
       help: 'The length of road and curb that the water touches. The flow formula does not use it.',
     },
@@ -89,7 +91,6 @@ function outline(values) {
       gutterWidth && ['gutterSlope', section.pointAt(gutterWidth / 2), 'beneath'],
       ['crossSlope', section.pointAt(gutterWidth + 0.55 * (reach - gutterWidth)), 'beneath'],
     ],
-    namedInCaption: toCrown && gutterWidth && 'gutterWidth',
   };
 }
 

@@ -94,6 +94,7 @@ function outlineOf(section, contractions, values) {
 export function weir({
   notchOf,
   contractions = 2,
+  isNominal,
   freeFlow,
   drowning = thinPlateDrowning(() => CREST_EXPONENT, CREST_EXPONENT),
   formulas: [flowFormulas, ...geometry],
@@ -105,16 +106,21 @@ export function weir({
     lines: [drowning.formula],
   };
   return {
+    isNominal,
     details: [tailwater],
     rules: [tailwaterUnderHead],
     flow: (values, constants) =>
       freeFlow(values, constants) * (values.tailwater ? drowning.factor(values) : 1),
     unknowns: { flow: byForwardFormula, length: byPowerLaw(1), head: headBy(() => CREST_EXPONENT) },
-    outputs: outputsNamed(SECTION_OUTPUTS, {
+    outputs: outputsNamed([...(isNominal ? [] : SECTION_OUTPUTS), 'drownedFactor'], {
       area: { help: 'The area of the notch up to the head.' },
       velocity: { help: 'The mean velocity over that area, Q/A.' },
     }),
-    measure: (values) => measureSection(notchOf(values).at(values.head), values.flow),
+    measure(values) {
+      const outputs = isNominal ? {} : measureSection(notchOf(values).at(values.head), values.flow);
+      if (values.tailwater !== undefined) outputs.drownedFactor = drowning.factor(values);
+      return outputs;
+    },
     notes: [note('weir-range', ['low-head', 'short-crest', 'low-crest'])],
     rating: { levelKey: 'head', fromKey: 'tailwater' },
     formulas: [...[flowFormulas].flat(), drowned, ...geometry],

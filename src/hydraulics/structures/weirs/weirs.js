@@ -131,6 +131,7 @@ const exponent = number(
 const generic = weir({
   notchOf: levelCrest,
   contractions: 0,
+  isNominal: true,
   freeFlow: (values) => values.coefficient * values.length * values.head ** values.exponent,
   drowning: thinPlateDrowning((values) => values.exponent, 'e'),
   formulas: ['Q = C·L·H^e'],
@@ -142,7 +143,6 @@ export const weirGeneric = {
   type: 'weirGeneric',
   name: 'Generic weir',
   subtype: 'Generic',
-  isNominal: true,
   variables: [
     ...crestVariables,
     weirCoefficient(
@@ -158,8 +158,6 @@ export const weirGeneric = {
     exponent,
   ],
   unknowns: { ...generic.unknowns, head: headBy((values) => values.exponent), coefficient: byPowerLaw(1) },
-  outputs: [],
-  measure: () => ({}),
   notes: [note('weir-range', ['low-head'])],
   assumptions: ['The shape of the opening is not known, so no area or velocity is given.', SLOW_APPROACH],
   icon: { wall: 'M2 27h7v-7q0-4 5-4q6 0 9 11h7', water: 'M2 10h11q11 0 15 17h-5q-3-11-9-11q-5 0-5 4v7H2z' },
