@@ -20,6 +20,7 @@ export { solve } from './solving/solve.js';
 export { checkInputs } from './solving/validation.js';
 
 export { ratingOf } from './decisions/rating.js';
+export { sizesFor } from './decisions/sizes.js';
 
 export { CANVASES } from './drawing/canvas.js';
 export { drawResult, drawSketch } from './drawing/drawing.js';

@@ -1,6 +1,5 @@
 // Every saved record as a row of one table. A column has one unit, so an answer stands in its own quantity's column.
 import {
-  describeSizes,
   describeVerdict,
   failureMessage,
   fromSI,
@@ -8,6 +7,7 @@ import {
   planOf,
   quantitiesGiven,
   quantityOf,
+  sizesFor,
   solvedValues,
   titleOf,
   unitsOf,
@@ -59,7 +59,7 @@ function cellsOf(record, unitSystem) {
       .map((quantity) => cell(quantity, found[quantity.key], titleFor?.(quantity)));
 
   function sizeCells() {
-    const size = describeSizes(calculation, 0)?.rows.find(({ isMarked }) => isMarked);
+    const size = sizesFor(calculation).find(({ isMarked }) => isMarked);
     if (!size) return [];
     const titleFor = ({ label }) => `Standard size: ${label.toLowerCase()}`;
     return [
