@@ -2,6 +2,7 @@ import { savedCsv, shareSaved } from '../../src/services/tables/savedTable';
 import moreV1 from '../fixtures/stored-v1-more.json';
 import storedV1 from '../fixtures/stored-v1.json';
 import storedV2 from '../fixtures/stored-v2.json';
+import storedV3 from '../fixtures/stored-v3.json';
 import { halfFullPipe, openCalculator } from '../support/calculator';
 
 beforeEach(resetDevice);
@@ -84,7 +85,7 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])(
 );
 
 test('every stored sample has a row, and the file says that it is UTF-8', async () => {
-  const records = [storedV1, moreV1, storedV2].flatMap(
+  const records = [storedV1, moreV1, storedV2, storedV3].flatMap(
     (stored) => stored['hydraulic-calculator/v1/calculations'],
   );
   await shareSaved(records, 'US');

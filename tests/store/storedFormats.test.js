@@ -7,6 +7,7 @@ import { selectSettings } from '../../src/store/settingsSlice';
 import moreV1 from '../fixtures/stored-v1-more.json';
 import storedV1 from '../fixtures/stored-v1.json';
 import storedV2 from '../fixtures/stored-v2.json';
+import storedV3 from '../fixtures/stored-v3.json';
 import { calculatorOf, launch, openCalculator } from '../support/calculator';
 
 const LIST = 'hydraulic-calculator/v1/calculations';
@@ -43,6 +44,11 @@ test.each([
   [2, 'Riser', '3.451 cfs, 1.740 ft, 0.330 ft, 0.600', storedV2],
   [2, 'Too small', '12.000 cfs, ft, 18 in, 0.5 %, 0.013', storedV2],
   [2, 'Red Cd', 'cfs, 90.000 deg, ft, 3/5', storedV2],
+  [3, 'Sewer', '1.2 MGD, 0.692 ft, 1.000 ft, 0.4 %, 0.013', storedV3],
+  [3, 'Spillway', '57.202 cfs, 20.000 ft, 1.000 ft, 10.000 ft, 4.000 H : 1V, 0.900 ft', storedV3],
+  [3, 'Too fast', '2.000 cfs, 60.000 ft/s, 1.500 ft, 1.000 ft, ft/ft, 0.013', storedV3],
+  // (0.376/0.016) × 0.02^(5/3) × √0.01 × 2.5^(8/3).
+  [3, 'Street', '39.868 L/s, 50 1 in, 1 %, 2.500 m, 0.016, 4.000 m', storedV3],
 ])('version %s: %s opens as %s', async (version, name, rows, stored) => {
   const calculator = await reopen(stored, name);
   expect(allRows(calculator)).toBe(rows);
@@ -100,6 +106,16 @@ test('a version 2 record’s edits can be restored', async () => {
   const drafts = { [`record/${record.id}`]: { structureType, choices, solveFor, unitSystem, entries } };
   const notch = await reopen({ ...storedV2, 'hydraulic-calculator/v1/drafts': drafts }, record.name);
   expect(notch.act('editsRestored').shown('angle')).toEqual(['60.000 deg']);
+});
+
+test('version 3 keeps its limits, its memory, a number being typed, and a record’s edits', async () => {
+  const sewer = await reopen(storedV3, 'Sewer');
+  expect(sewer.outcome().solved.verdict.text).toBe(
+    'Misses: 69.2 % full (sized for 50). Meets: 2.87 ft/s full (at least 2)',
+  );
+  const pipe = openCalculator('circularPipe', undefined, sewer.store).press('.5');
+  expect(pipe.row('diameter')).toMatchObject({ text: '1.5', was: 'was 1.000 ft' });
+  expect((await reopen(storedV3, 'Spillway')).act('editsRestored').shown('head')).toEqual(['2.000 ft']);
 });
 
 test('a size saved before 225 mm was listed stays that size until Calc', async () => {
