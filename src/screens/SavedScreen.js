@@ -3,7 +3,7 @@ import { memo, useCallback, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/base/Button';
-import { Notice } from '../components/base/Notice';
+import { TableNotShared } from '../components/base/TableNotShared';
 import { useAttempt } from '../components/base/useAttempt';
 import { DeleteDialog } from '../components/records/DeleteDialog';
 import { Header } from '../components/base/Header';
@@ -89,14 +89,7 @@ export function SavedScreen({ navigation }) {
           onPress={() => attempt(async () => shareSaved(records, unitSystem))}
         />
       </Header>
-      {error ? (
-        <Notice
-          isError
-          role="alert"
-          headline="Could not share the table"
-          detail="Nothing was sent. Try again."
-        />
-      ) : null}
+      {error ? <TableNotShared /> : null}
       <FlatList
         data={records}
         initialNumToRender={Math.ceil(height / LEAST_ROW_HEIGHT) - 1}

@@ -1,7 +1,7 @@
 import { space } from '../../styles/tokens';
 import { Button } from '../base/Button';
 import { Heading, Padded } from '../base/layout';
-import { Notice } from '../base/Notice';
+import { TableNotShared } from '../base/TableNotShared';
 import { View } from '../device/primitives';
 import { Text } from '../base/Text';
 import { ruled, themedStyles } from '../base/themedStyles';
@@ -45,14 +45,7 @@ export function Rating({ rating, about, onShare }) {
           <TableRow key={index} cells={cells} />
         ))}
       </View>
-      {error ? (
-        <Notice
-          isError
-          role="alert"
-          headline="Could not share the table"
-          detail="Nothing was sent. Try again."
-        />
-      ) : null}
+      {error ? <TableNotShared /> : null}
       <Padded>
         <Button testID="rating-share" label="Share the table as CSV" onPress={() => attempt(onShare)} />
       </Padded>

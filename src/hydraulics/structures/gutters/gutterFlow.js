@@ -1,4 +1,7 @@
+import { exceeds } from '../../numerics/rootFinder.js';
 import { gutter } from '../../sections/gutter.js';
+
+export const isOverCrown = ({ spread, crown }) => exceeds(spread, crown);
 
 /** HEC-22 eq. 5.2, for a triangle of water against a curb. */
 const triangleFlow = (crossSlope, spread, { n, roadSlope }, constants) =>

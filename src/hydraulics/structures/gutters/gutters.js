@@ -7,11 +7,8 @@ import { BRACKET_FLOOR, exceeds } from '../../numerics/rootFinder.js';
 import { hec22 } from '../references.js';
 import { moreThan } from '../rules.js';
 import { GUTTER_LIMITS } from '../limits.js';
-import { splitFlow, uniformGutterFlow } from './gutterFlow.js';
-
-const DRAWN_CURB = 1.2;
-
-const isOverCrown = ({ spread, crown }) => exceeds(spread, crown);
+import { isOverCrown, splitFlow, uniformGutterFlow } from './gutterFlow.js';
+import { outline } from './outline.js';
 
 const roadVariables = [
   usually(flow, 5e-4, 4),
@@ -69,30 +66,6 @@ const overCrown = (lines) => ({ when: 'T > Tc', applies: ({ values }) => isOverC
 
 const BEYOND_CROWN = 'Qc = (Ku/n)·Sx^(5/3)·SL^(1/2)·(T − Tc)^(8/3)';
 const STOPS_AT_CROWN = 'A, P and the top width stop at the crown';
-
-function outline(values) {
-  const { spread, gutterWidth = 0, gutterSlope = 0, crown: toCrown } = values;
-  const section = gutter(values);
-  const { depth } = section.across(spread);
-  const curb = Math.max(depth * DRAWN_CURB, gutterWidth * gutterSlope);
-  const reach = toCrown ?? section.spreadAt(curb);
-  const road = [0, gutterWidth, reach].map((distance) => section.pointAt(distance));
-  return {
-    section,
-    wall: [[0, curb], ...road],
-    height: Math.max(curb, road[2][1]),
-    depth,
-    dimensions: {
-      left: ['depth', 0, depth],
-      top: isOverCrown(values) ? ['topWidth', 0, toCrown] : ['spread', 0, spread],
-      bottom: toCrown ? ['crown', 0, toCrown] : gutterWidth && ['gutterWidth', 0, gutterWidth],
-    },
-    callouts: [
-      gutterWidth && ['gutterSlope', section.pointAt(gutterWidth / 2), 'beneath'],
-      ['crossSlope', section.pointAt(gutterWidth + 0.55 * (reach - gutterWidth)), 'beneath'],
-    ],
-  };
-}
 
 const road = {
   details: [crown],

@@ -3,14 +3,8 @@ import { area, length, pipeSize } from '../../quantities/variables.js';
 import { box } from '../../sections/box.js';
 import { circle } from '../../sections/conduit.js';
 import { byForwardFormula, byPowerLaw } from '../definition.js';
-import {
-  openingChoice,
-  openingOutputs,
-  ORIFICE_FORMULA,
-  orificeFlow,
-  orificeVariables,
-  SLOW_APPROACH,
-} from './openings.js';
+import { openingChoice } from './openings.js';
+import { openingOutputs, ORIFICE_FORMULA, orificeFlow, orificeVariables, SLOW_APPROACH } from './shared.js';
 import { hec22, waterMeasurementManual } from '../references.js';
 
 const orifice = {
