@@ -108,6 +108,7 @@ async function lastingDifferences(phone, web) {
 
 for (const screen of [
   { platform: 'ios', ...PHONE },
+  { platform: 'ios', width: 320, height: 568 },
   { platform: 'android', width: 360, height: 740 },
   { platform: 'android', ...LANDSCAPE },
 ]) {

@@ -3,7 +3,7 @@ import { CONTROL_TEXT_SCALE, shape, space } from '../../styles/tokens';
 import { Button } from './Button';
 import { View } from '../device/primitives';
 import { Text } from './Text';
-import { themedStyles } from './themedStyles';
+import { fillsOrWraps, themedStyles } from './themedStyles';
 
 const useStyles = themedStyles((theme) => ({
   cover: { backgroundColor: theme.cover },
@@ -19,7 +19,7 @@ const useStyles = themedStyles((theme) => ({
     paddingRight: space.s,
   },
   wide: { maxWidth: 2 * shape.column },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  words: fillsOrWraps(130),
   first: { paddingLeft: space.l },
 }));
 

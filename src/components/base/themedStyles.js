@@ -13,3 +13,9 @@ export function themedStyles(build) {
 }
 
 export const ruled = (theme) => ({ borderBottomWidth: 1, borderBottomColor: theme.rule });
+
+/**
+ * For a child that fills its row, but wraps it sooner than be narrower than `least`. It must not shrink, or Yoga would
+ * ignore its basis.
+ */
+export const fillsOrWraps = (least) => ({ flexGrow: 1, flexBasis: least, maxWidth: '100%' });

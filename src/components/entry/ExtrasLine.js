@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { shape, space } from '../../styles/tokens';
 import { Text } from '../base/Text';
-import { ruled, themedStyles } from '../base/themedStyles';
+import { fillsOrWraps, ruled, themedStyles } from '../base/themedStyles';
 import { View } from '../device/primitives';
 import { Touchable } from '../touch/Touchable';
 
@@ -18,7 +18,7 @@ const useStyles = themedStyles((theme) => ({
     ...ruled(theme),
   },
   way: { justifyContent: 'center', paddingHorizontal: space.s, maxWidth: '100%' },
-  statement: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  statement: fillsOrWraps(170),
   long: { flexBasis: 250 },
   verdict: { paddingVertical: space.xs, paddingLeft: space.s },
   meets: { backgroundColor: theme.raised },

@@ -5,7 +5,7 @@ import { leadsNumber } from '../../hydraulics';
 import { shape, space } from '../../styles/tokens';
 import { View } from '../device/primitives';
 import { Text } from '../base/Text';
-import { ruled, themedStyles } from '../base/themedStyles';
+import { fillsOrWraps, ruled, themedStyles } from '../base/themedStyles';
 import { Touchable } from '../touch/Touchable';
 
 export const UNIT_WIDTH = 48;
@@ -32,7 +32,7 @@ export const useRowStyles = themedStyles((theme) => ({
     borderLeftWidth: shape.roleBar,
     ...ruled(theme),
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  name: fillsOrWraps(110),
   amount: { flexDirection: 'row', alignItems: 'baseline', flexShrink: 1 },
   number: { flexShrink: 1 },
   leadingUnit: { paddingRight: space.xs },

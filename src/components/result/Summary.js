@@ -1,5 +1,5 @@
 import { space } from '../../styles/tokens';
-import { ruled, themedStyles } from '../base/themedStyles';
+import { fillsOrWraps, ruled, themedStyles } from '../base/themedStyles';
 import { View } from '../device/primitives';
 import { OutputColumn, OutputGrid } from './OutputGrid';
 
@@ -13,7 +13,7 @@ const useStyles = themedStyles((theme) => ({
     ...ruled(theme),
   },
   // Narrower than this, the drawing's labels would be too small to read, and it goes under the outputs.
-  drawing: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  drawing: fillsOrWraps(210),
 }));
 
 /** The leading `outputs`, above the drawing or beside it. `about` names the pipe that they are of. */
