@@ -197,6 +197,16 @@ describe('a solved size leaves the room that is asked for', () => {
   });
 });
 
+// By Manning's formula this flow keeps to 8 ft/s in a channel up to 1.40 ft wide, or from 7.14 ft.
+test.each([
+  [6, 7.14],
+  [1.5, 1.4],
+])('where wider and narrower both slow the flow, the fix for %s ft is the nearer, %s ft', (width, nearer) => {
+  const channel = solved('rectChannel', 'depth', { flow: 40, width, slope: 0.01, n: 0.013, maxVelocity: 8 });
+  const fix = describeFixes(channel, 3).find(({ key }) => key === 'width');
+  expect(fix.values.width / 0.3048).toBeCloseTo(nearer, 9);
+});
+
 test('the size list marks whatever each size misses', () => {
   const { rows, columns } = describeSizes(
     solved('circularPipe', 'diameter', { ...sewer, minFullVelocity: 3, minDiameter: 1.25 }),

@@ -89,6 +89,7 @@ describe('limits', () => {
 
   test('outlive Clear and a restart, with their units, and belong to one structure', async () => {
     const pipe = storm().act('clearPressed');
+    expect(pipe.extras().limits).toMatch(/^at least 18 in diameter, /);
     const store = await restart(pipe);
     expect(openCalculator('ellipticalPipe', undefined, store).extras().limits).toBe('');
     const later = openCalculator('circularPipe', undefined, store).press('1 next 2 unit .013 calc');

@@ -59,6 +59,11 @@ test.each([
   expect(openCalculator('circularPipe').type(text).press('next').row('depth').text).toBe(shown);
 });
 
+test('a minus sign covers both the feet and the inches', () => {
+  const orifice = openCalculator('orificeCircular').at('head').act('textPasted', '-1\'6"');
+  expect(orifice.calculation().entries.head.value).toBeCloseTo(-0.4572, 9);
+});
+
 test('a comma that could be a thousands mark is asked about', () => {
   const pipe = openCalculator('circularPipe', 'depth').type('1,200');
   expect(pipe.row('flow').message).toBe('This could mean 1200 or 1.200. Type the one you mean.');

@@ -25,7 +25,7 @@ function textsFor(value, allowed, side, passes, digits) {
     : textsFor(value, allowed, side, passes, digits + 1);
 }
 
-/** The limits that `inputs` set, in one line: "at least 18 in, at most 80 % full". */
+/** The limits that `inputs` set, in one line: "at least 18 in diameter, at most 80 % full". */
 export function describeLimits(structure, inputs, reader) {
   const phrases = structure.limits
     .filter(({ key, group }) => group === 'limit' && Number.isFinite(inputs[key]))
