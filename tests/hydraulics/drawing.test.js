@@ -19,7 +19,8 @@ test.each(STRUCTURE_TYPES.filter((type) => type !== 'weirGeneric'))(
     const drawing = drawResult(calculation, 3);
     const water = waterOf(drawing, 1);
     const opening = values.height ?? values.diameter ?? Math.sqrt(values.area);
-    const depth = structureType.startsWith('orifice') ? opening : (values.depth ?? values.head);
+    const isOpening = 'poolLevel' in structureOf(structureType).outline(values);
+    const depth = isOpening ? opening : (values.depth ?? values.head);
     const upScale = extent(water, 1) / depth;
     // Reading the stretch from the caption checks that the caption is true.
     const acrossScale = upScale / Number(drawing.caption.match(/×(\d+)/)?.[1] ?? 1);

@@ -18,7 +18,7 @@ beforeEach(resetDevice);
 test.each(ALL_CALCULATIONS)('$structureType $solveFor has a whole report', (calculation) => {
   const html = reportHtml(reportOf(solvedCalculation(calculation)));
   expect(html).not.toMatch(/undefined|NaN|Infinity|\[object/);
-  expect(html).toMatch(/6 Jan 2027.*US customary[^]*<svg[^]*Inputs[^]*Outputs[^]*Q = [^]*(HEC-22|USBR)/);
+  expect(html).toMatch(/6 Jan 2027.*US customary[^]*<svg[^]*Inputs[^]*Outputs[^]*Q = [^]*, (19|20)\d\d: /);
 });
 
 test('a reviewer can redo the result from the printed inputs', () => {
